@@ -1,0 +1,10 @@
+import { z } from "zod";
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+/** The fields that a scan or a review adds once the member counts their activity nearby. */
+export const optionalPositionFields = positionSchema.partial().shape;
