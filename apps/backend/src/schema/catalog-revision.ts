@@ -1,0 +1,3 @@
+export interface CatalogRevisionTables {
+  catalogRevision: { revision: number };
+}

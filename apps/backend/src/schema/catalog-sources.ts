@@ -1,0 +1,3 @@
+export interface CatalogSourceTables {
+  openFoodFacts: { barcode: string; name: string; bottleMl: number | null };
+}

@@ -1,0 +1,3 @@
+export interface CocktailTables {
+  pantryItems: { userId: string; ingredient: string };
+}

@@ -1,0 +1,15 @@
+import type { Generated } from "kysely";
+import type { InstantDefaultingToNow } from "./columns";
+
+export interface GiftTables {
+  gifts: {
+    id: Generated<string>;
+    fromUserId: string | null;
+    toUserId: string | null;
+    spiritId: string;
+    sourceCellarItemId: string | null;
+    message: string | null;
+    state: Generated<"pending" | "accepted" | "declined" | "cancelled">;
+    createdAt: InstantDefaultingToNow;
+  };
+}

@@ -1,0 +1,3 @@
+export interface SearchTables {
+  catalogWords: { word: string };
+}
