@@ -1,0 +1,36 @@
+import { type RawBuilder, sql } from "kysely";
+import type { BadgeMeasure } from "@/schema/rewards";
+import type { Db } from "@/schema/tables";
+
+function measuresOf(userId: string): Record<BadgeMeasure, RawBuilder<number>> {
+  const reviews = sql`reviews JOIN spirits ON spirits.id = reviews."spiritId"
+    WHERE reviews."userId" = ${userId} AND reviews.state = 'visible'`;
+  return {
+    spiritsScanned: sql`(SELECT count(DISTINCT "spiritId") FROM "scanEvents" WHERE "userId" = ${userId})`,
+    reviews: sql`(SELECT count(*) FROM ${reviews})`,
+    aromaProfiles: sql`(SELECT count(reviews.aroma) FROM ${reviews})`,
+    countriesReviewed: sql`(SELECT count(DISTINCT spirits.country) FROM ${reviews})`,
+    typesReviewed: sql`(SELECT count(DISTINCT spirits.type) FROM ${reviews})`,
+    bottles: sql`(SELECT count(*) FROM "cellarItems" WHERE "userId" = ${userId} AND list = 'collection')`,
+    giftsAccepted: sql`(SELECT count(*) FROM gifts WHERE "fromUserId" = ${userId} AND state = 'accepted')`,
+    suggestionsApproved: sql`(SELECT count(*) FROM suggestions WHERE "userId" = ${userId} AND state = 'approved')`,
+  };
+}
+
+/** Call it after a write that can raise one of `measures`. A badge stays once it is earned. */
+export async function awardBadges(
+  db: Db,
+  userId: string,
+  measures: BadgeMeasure[],
+): Promise<void> {
+  const counts = measuresOf(userId);
+  const goalsMet = measures.map(
+    (measure) => sql`(measure = ${measure} AND goal <= ${counts[measure]})`,
+  );
+  await sql`
+    INSERT INTO "userBadges" ("userId", "badgeCode")
+    SELECT ${userId}, code FROM badges WHERE ${sql.join(goalsMet, sql` OR `)}
+    ORDER BY code
+    ON CONFLICT DO NOTHING
+  `.execute(db);
+}

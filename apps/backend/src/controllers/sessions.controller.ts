@@ -1,0 +1,56 @@
+import { hash, randomBytes } from "node:crypto";
+import type { Role } from "@copita/validators/user";
+import { addDays } from "date-fns/addDays";
+import type { Db } from "@/schema/tables";
+import type { Services } from "@/services";
+
+const SESSION_LIFETIME_DAYS = 180;
+
+export interface Caller {
+  id: string;
+  role: Role;
+  tokenHash: string;
+}
+
+export async function startSession(
+  db: Db,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  const token = randomBytes(32).toString("base64url");
+  await db
+    .insertInto("sessions")
+    .values({
+      tokenHash: hashOf(token),
+      userId,
+      createdAt: now,
+      expiresAt: addDays(now, SESSION_LIFETIME_DAYS),
+    })
+    .execute();
+  return token;
+}
+
+export async function findCaller(
+  { pool, now }: Services,
+  token: string,
+): Promise<Caller | undefined> {
+  // Every request runs this. Naming it lets PostgreSQL plan it once per connection.
+  const { rows } = await pool.query<Caller>({
+    name: "find-caller",
+    text: `
+      SELECT users.id, users.role, sessions."tokenHash"
+      FROM sessions JOIN users ON users.id = sessions."userId"
+      WHERE sessions."tokenHash" = $1 AND sessions."expiresAt" > $2
+        AND users."suspendedAt" IS NULL AND users."deletionRequestedAt" IS NULL`,
+    values: [hashOf(token), now()],
+  });
+  return rows[0];
+}
+
+export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {
+  await db.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();
+}
+
+function hashOf(token: string): string {
+  return hash("sha256", token, "base64url");
+}

@@ -1,0 +1,50 @@
+import type { Services } from "@/services";
+import { accountRoutes } from "./account.routes";
+import { authRoutes } from "./auth.routes";
+import { catalogRoutes } from "./catalog.routes";
+import { cellarRoutes } from "./cellar.routes";
+import { cellarImportRoutes } from "./cellar-import.routes";
+import { cocktailsRoutes } from "./cocktails.routes";
+import { codesRoutes } from "./codes.routes";
+import { giftsRoutes } from "./gifts.routes";
+import { healthRoutes } from "./health.routes";
+import { meRoutes } from "./me.routes";
+import { mediaRoutes } from "./media.routes";
+import { membersRoutes } from "./members.routes";
+import { moderationRoutes } from "./moderation.routes";
+import { nearbyRoutes } from "./nearby.routes";
+import { pagesRoutes } from "./pages.routes";
+import { pushRoutes } from "./push.routes";
+import { reviewsRoutes } from "./reviews.routes";
+import { rewardsRoutes } from "./rewards.routes";
+import { safetyRoutes } from "./safety.routes";
+import { scansRoutes } from "./scans.routes";
+import { spiritPageRoutes } from "./spirit-page.routes";
+import { suggestionsRoutes } from "./suggestions.routes";
+import type { Router } from "./router";
+
+type Routes = (services: Services) => Router;
+
+export const PUBLIC_ROUTERS: Routes[] = [healthRoutes, authRoutes, pagesRoutes];
+
+export const MEMBER_ROUTERS: Routes[] = [
+  meRoutes,
+  accountRoutes,
+  mediaRoutes,
+  catalogRoutes,
+  spiritPageRoutes,
+  scansRoutes,
+  suggestionsRoutes,
+  cellarImportRoutes,
+  cellarRoutes,
+  reviewsRoutes,
+  rewardsRoutes,
+  giftsRoutes,
+  membersRoutes,
+  safetyRoutes,
+  codesRoutes,
+  pushRoutes,
+  cocktailsRoutes,
+  nearbyRoutes,
+  moderationRoutes,
+];

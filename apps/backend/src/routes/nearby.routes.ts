@@ -1,0 +1,5 @@
+import { createRouter, type Router } from "./router";
+
+export function nearbyRoutes(): Router {
+  return createRouter();
+}

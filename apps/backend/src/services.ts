@@ -1,0 +1,23 @@
+import type pg from "pg";
+import type { Logger } from "pino";
+import type { Mailer } from "@/gateways/mailer";
+import type { MediaStore } from "@/gateways/media-store";
+import type { PushHub } from "@/gateways/push";
+import type { CatalogMatcher } from "@/recognition/catalog-matcher";
+import type { Recognizer } from "@/recognition/recognizer";
+import type { Db } from "@/schema/tables";
+
+/** Everything that the API needs from outside. An entry point decides which ones are real. */
+export interface Services {
+  db: Db;
+  pool: pg.Pool;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  push: PushHub;
+  matcher: CatalogMatcher;
+  recognizer: Recognizer;
+  logger: Logger;
+  /** Keys the hashes of values that are few enough to guess, such as sign-in codes. */
+  secret: string;
+  now(): Date;
+}
