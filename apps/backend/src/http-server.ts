@@ -8,16 +8,15 @@ export interface HttpServer {
   close(): Promise<void>;
 }
 
-interface Address {
+export type Api = Pick<Router, "fetch">;
+
+export interface Address {
   /** 0 takes any free port. */
   port: number;
   hostname?: string;
 }
 
-export function listen(
-  api: Pick<Router, "fetch">,
-  address: Address,
-): Promise<HttpServer> {
+export function listen(api: Api, address: Address): Promise<HttpServer> {
   // Phones only listen on their socket, so nothing large has reason to arrive on it.
   const sockets = new WebSocketServer({ noServer: true, maxPayload: 1024 });
 

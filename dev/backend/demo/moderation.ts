@@ -1,0 +1,10 @@
+import type { Services } from "@/services";
+import type { DemoMembers } from "./members";
+
+export async function seedDemoModeration(
+  services: Services,
+  members: DemoMembers,
+): Promise<void> {
+  void services;
+  void members;
+}
