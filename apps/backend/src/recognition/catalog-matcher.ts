@@ -1,5 +1,8 @@
-import { foldText } from "@copita/common/fold";
 import type { Db } from "@/schema/tables";
+import type { TextLine } from "./label-reading";
+import { buildCatalogIndex, type CatalogIndex } from "./matching/catalog-index";
+import { mapInTurns } from "./matching/map-in-turns";
+import { matchText } from "./matching/match-text";
 
 export interface SpiritMatch {
   spiritId: string;
@@ -7,23 +10,50 @@ export interface SpiritMatch {
 }
 
 export interface CatalogMatcher {
+  /** At most five active spirits that the label could belong to, best first. */
+  matchLabel(lines: TextLine[]): Promise<SpiritMatch[]>;
   /** For each typed name, at most five active spirits, best first. */
   matchNames(names: string[]): Promise<SpiritMatch[][]>;
 }
 
+/** Matches against an index in memory, which it builds again when the catalog has changed. */
 export function createCatalogMatcher(db: Db): CatalogMatcher {
+  let latest: { revision: number; index: Promise<CatalogIndex> } | undefined;
+
+  async function currentIndex(): Promise<CatalogIndex> {
+    const { revision } = await db
+      .selectFrom("catalogRevision")
+      .select("revision")
+      .executeTakeFirstOrThrow();
+    if (latest?.revision !== revision)
+      latest = { revision, index: loadIndex(db) };
+    try {
+      return await latest.index;
+    } catch (error) {
+      latest = undefined;
+      throw error;
+    }
+  }
+
   return {
-    async matchNames(names) {
-      const spirits = await db
-        .selectFrom("spirits")
-        .select(["id", "name"])
-        .where("status", "=", "active")
-        .execute();
-      return names.map((name) =>
-        spirits
-          .filter((spirit) => foldText(spirit.name) === foldText(name))
-          .map(({ id }) => ({ spiritId: id, confidence: 1 })),
+    async matchLabel(lines) {
+      return matchText(
+        await currentIndex(),
+        lines.map(({ text }) => text).join(" "),
       );
     },
+    async matchNames(names) {
+      const index = await currentIndex();
+      return mapInTurns(names, (name) => matchText(index, name));
+    },
   };
+}
+
+async function loadIndex(db: Db): Promise<CatalogIndex> {
+  const spirits = await db
+    .selectFrom("spirits")
+    .select(["id", "name"])
+    .where("status", "=", "active")
+    .execute();
+  return buildCatalogIndex(spirits);
 }
