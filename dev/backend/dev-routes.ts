@@ -1,6 +1,7 @@
 import { type Context, Hono } from "hono";
 import { cors } from "hono/cors";
 import type { Api } from "@/http-server";
+import type { RequestContext } from "@/middleware/context";
 import type { Mailbox } from "../stand-ins/server/mailbox";
 
 const LOOPBACK_HOSTS = ["localhost", "127.0.0.1", "[::1]"];
@@ -18,8 +19,8 @@ const allowPreview = cors({
 });
 
 /** The API, plus `GET /dev/mailbox?to=` and the CORS headers that the browser preview needs. */
-export function withDevRoutes(api: Api, mailbox: Mailbox): Hono {
-  return new Hono()
+export function withDevRoutes(api: Api, mailbox: Mailbox): Api {
+  return new Hono<RequestContext>()
     .use((c, next) => (c.req.header("origin") ? allowPreview(c, next) : next()))
     .get("/dev/mailbox", (c) =>
       c.json({ items: mailbox.sentTo(c.req.query("to") ?? "") }),

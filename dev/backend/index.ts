@@ -4,13 +4,13 @@ import { prepareDatabase } from "@/prepare-database";
 import { connect } from "@/schema/connection";
 import { startServer, startServices } from "@/server";
 import { readSettings } from "@/settings/read-settings";
-import { createFileNameRecognizer } from "../stand-ins/server/file-name-recognizer";
 import { createMailbox, signInCodeIn } from "../stand-ins/server/mailbox";
 import { createMemoryPush } from "../stand-ins/server/memory-push";
 import { seedDemoOnce } from "./demo";
 import { requireDatabase } from "./dev-database";
 import { withDevRoutes } from "./dev-routes";
 import { devSettingsSchema } from "./settings";
+import { DEV_SITE } from "./site";
 
 const settings = readSettings(devSettingsSchema);
 await requireDatabase(settings.DATABASE_URL);
@@ -23,12 +23,12 @@ const mailbox = createMailbox((mail) =>
   console.log(`The code for ${mail.to} is ${signInCodeIn(mail)}`),
 );
 const services = await startServices(connection, {
+  ...DEV_SITE,
   mailer: mailbox,
   push: createMemoryPush(),
-  recognizer: createFileNameRecognizer(connection.db),
+  recognitionWorkers: 1,
   mediaDirectory: settings.MEDIA_DIR,
   logger: pino({ level: "warn" }),
-  secret: "a secret for development only",
 });
 await seedDemoOnce(services);
 

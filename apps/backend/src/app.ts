@@ -3,6 +3,8 @@ import { limitBodies } from "@/middleware/body-limits";
 import { errorReplies, replyWithRefusal } from "@/middleware/error-replies";
 import { membersOnly, moderatorsOnly } from "@/middleware/guards";
 import { noteNetworkAddress } from "@/middleware/network-address";
+import { logRequests } from "@/middleware/request-log";
+import { addSecurityHeaders } from "@/middleware/security-headers";
 import { MEMBER_ROUTERS, PUBLIC_ROUTERS } from "@/routes";
 import { createRouter, type Router } from "@/routes/router";
 import type { Services } from "@/services";
@@ -11,7 +13,8 @@ export function buildApi(services: Services): Router {
   const api = createRouter();
   api.onError(errorReplies(services.logger));
   api.notFound((c) => replyWithRefusal(c, notFound("address")));
-  api.use(noteNetworkAddress, limitBodies);
+  api.use(logRequests(services.logger), addSecurityHeaders, limitBodies);
+  api.use(noteNetworkAddress(services.proxyCount));
 
   api.openAPIRegistry.registerComponent("securitySchemes", "session", {
     type: "http",

@@ -1,15 +1,17 @@
 import { openDiskMediaStore } from "@/gateways/media-store";
 import { type Address, type Api, listen } from "@/http-server";
 import { createCatalogMatcher } from "@/recognition/catalog-matcher";
+import { startLabelRecognizer } from "@/recognition/label-recognizer";
 import type { Connection } from "@/schema/connection";
 import type { Services } from "@/services";
 
 /** What an entry point chooses. Every other service is the real one. */
 interface Choices extends Pick<
   Services,
-  "mailer" | "logger" | "secret" | "push" | "recognizer"
+  "mailer" | "logger" | "secret" | "operator" | "proxyCount" | "push"
 > {
   mediaDirectory: string;
+  recognitionWorkers: number;
 }
 
 interface RunningServices extends Services {
@@ -18,16 +20,25 @@ interface RunningServices extends Services {
 
 export async function startServices(
   { db, pool, close }: Connection,
-  { mediaDirectory, ...chosen }: Choices,
+  { mediaDirectory, recognitionWorkers, ...chosen }: Choices,
 ): Promise<RunningServices> {
+  const matcher = createCatalogMatcher(db);
+  const recognizer = await startLabelRecognizer({
+    matcher,
+    workers: recognitionWorkers,
+  });
   return {
     ...chosen,
     db,
     pool,
     mediaStore: await openDiskMediaStore(mediaDirectory),
-    matcher: createCatalogMatcher(db),
+    matcher,
+    recognizer,
     now: () => new Date(),
-    stop: close,
+    async stop() {
+      await recognizer.close();
+      await close();
+    },
   };
 }
 

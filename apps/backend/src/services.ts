@@ -19,5 +19,9 @@ export interface Services {
   logger: Logger;
   /** Keys the hashes of values that are few enough to guess, such as sign-in codes. */
   secret: string;
+  /** Who runs this server, as the terms and the privacy page name them. */
+  operator: { name: string; email: string };
+  /** How many of the operator's proxies a request passes on its way here. */
+  proxyCount: number;
   now(): Date;
 }

@@ -2,6 +2,7 @@ import type { Context, ErrorHandler } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
 import { Refusal } from "@/errors";
+import { loggableStack } from "@/logging";
 import { isDatabaseOutage } from "@/schema/outage";
 import type { RequestContext } from "./context";
 
@@ -23,8 +24,10 @@ export function errorReplies(logger: Logger): ErrorHandler<RequestContext> {
       );
     }
 
-    // The stack alone: pg puts the offending row's values in the error's other fields.
-    logger.error({ stack: error.stack }, "Request failed");
+    logger.error(
+      { requestId: c.get("requestId"), stack: loggableStack(error) },
+      "Request failed",
+    );
     if (isDatabaseOutage(error)) {
       return replyWithRefusal(
         c,

@@ -1,18 +1,15 @@
 import type { MiddlewareHandler } from "hono";
-import { matchedRoutes } from "hono/route";
 import { findCaller } from "@/controllers/sessions.controller";
 import { Refusal } from "@/errors";
 import type { Services } from "@/services";
 import type { RequestContext } from "./context";
+import { routePatternOf } from "./route-pattern";
 
 export function membersOnly(
   services: Services,
 ): MiddlewareHandler<RequestContext> {
   return async (c, next) => {
-    const isKnownPath = matchedRoutes(c).some(
-      (route) => route.method !== "ALL",
-    );
-    if (!isKnownPath) return c.notFound();
+    if (!routePatternOf(c)) return c.notFound();
 
     const token = c.req.header("authorization")?.match(/^Bearer (\S+)$/i)?.[1];
     const caller = token && (await findCaller(services, token));

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
+import { withPreparedStatements } from "./prepared-statements";
 import type { Db, Tables } from "./tables";
 
 const { builtins, getTypeParser } = pg.types;
@@ -27,6 +28,9 @@ export function connect(databaseUrl: string): Connection {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // Compiling a query takes longer than any of ours runs.
+    options: "-c jit=off",
     types,
   });
 
@@ -35,6 +39,8 @@ export function connect(databaseUrl: string): Connection {
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+  });
   return { db, pool, close: () => pool.end() };
 }

@@ -8,6 +8,7 @@ import { openDiskMediaStore } from "@/gateways/media-store";
 import { listen } from "@/http-server";
 import { createCatalogMatcher } from "@/recognition/catalog-matcher";
 import type { Services } from "@/services";
+import { DEV_SITE } from "../../../../../dev/backend/site";
 import { createFileNameRecognizer } from "../../../../../dev/stand-ins/server/file-name-recognizer";
 import { createMailbox } from "../../../../../dev/stand-ins/server/mailbox";
 import { createMemoryPush } from "../../../../../dev/stand-ins/server/memory-push";
@@ -29,6 +30,7 @@ export async function startTestApi(
   let fixedTime: Date | undefined;
 
   const services: Services = {
+    ...DEV_SITE,
     db,
     pool,
     mailer: mailbox,
@@ -37,7 +39,6 @@ export async function startTestApi(
     matcher: createCatalogMatcher(db),
     recognizer: createFileNameRecognizer(db),
     logger: pino({ level: "error" }),
-    secret: "a secret for tests",
     now: () => fixedTime ?? new Date(),
     ...overrides,
   };
