@@ -1,0 +1,94 @@
+import type { SpiritFilters } from "@copita/validators/catalog";
+import { idSchema, textSchema } from "@copita/validators/fields";
+import type { Page, PageQuery } from "@copita/validators/page";
+import type { SpiritSummary } from "@copita/validators/spirit";
+import {
+  type Expression,
+  type ExpressionBuilder,
+  type RawBuilder,
+  type Selectable,
+  type SqlBool,
+  sql,
+} from "kysely";
+import { z } from "zod";
+import { readCursor, toPage } from "@/controllers/paging";
+import { SPIRIT_SUMMARY_COLUMNS } from "@/controllers/spirits.controller";
+import type { Db, Tables } from "@/schema/tables";
+import { BEST_KNOWN, type Rank } from "./spirit-order";
+import { hasTerms, type TextQuery } from "./text-query";
+
+const BEST_KNOWN_COUNT = 2000;
+
+type SpiritRow = Selectable<Tables["spirits"]>;
+type SpiritRows = RawBuilder<SpiritRow>;
+
+export const ACTIVE_SPIRITS: SpiritRows = sql`SELECT * FROM spirits WHERE status = 'active'`;
+
+export function spiritsWith(terms: string): SpiritRows {
+  return sql`${ACTIVE_SPIRITS} AND ${hasTerms(terms)}`;
+}
+
+/** The head of a search's results: any exact name, then the best-known bottles that match by name. */
+export function topMatchesOf({ exactName, byName }: TextQuery): SpiritRows {
+  return sql`
+    ${spiritsWith(exactName)}
+    UNION ALL
+    SELECT * FROM (
+      ${ACTIVE_SPIRITS} ORDER BY ${BEST_KNOWN}, "searchText", id LIMIT ${sql.lit(BEST_KNOWN_COUNT)}
+    ) AS spirits
+    WHERE ${hasTerms(byName)} AND NOT ${hasTerms(exactName)}`;
+}
+
+/** One page of the `rows` that pass the filters, sorted by `ranks` and then by name. */
+export async function readSpiritPage(
+  db: Db,
+  rows: SpiritRows,
+  ranks: Rank[],
+  { limit, cursor, ...filters }: SpiritFilters & PageQuery,
+): Promise<Page<SpiritSummary>> {
+  const order = sql.join([...ranks, sql.ref("searchText"), sql.ref("id")]);
+  let query = db
+    .selectFrom(sql<SpiritRow>`(${rows})`.as("spirits"))
+    .select([
+      ...SPIRIT_SUMMARY_COLUMNS,
+      "searchText",
+      sql<number[]>`json_build_array(${sql.join(ranks)})`.as("ranks"),
+    ])
+    .where((eb) => passes(eb, filters))
+    .orderBy(order)
+    .limit(limit + 1);
+
+  const last = readCursor(
+    cursor,
+    z.tuple([
+      z.array(z.number()).length(ranks.length),
+      textSchema(1000),
+      idSchema,
+    ]),
+  );
+  if (last)
+    query = query.where(sql<SqlBool>`(${order}) > (${sql.join(last.flat())})`);
+
+  const page = toPage(await query.execute(), limit, (row) => [
+    row.ranks,
+    row.searchText,
+    row.id,
+  ]);
+  return {
+    ...page,
+    items: page.items.map(({ ranks, searchText, ...spirit }) => spirit),
+  };
+}
+
+function passes(
+  eb: ExpressionBuilder<{ spirits: SpiritRow }, "spirits">,
+  { type, country, minAge, maxAge, minRating }: SpiritFilters,
+): Expression<SqlBool> {
+  const conditions = [];
+  if (type) conditions.push(eb("type", "=", type));
+  if (country) conditions.push(eb("country", "=", country));
+  if (minAge) conditions.push(eb("ageYears", ">=", minAge));
+  if (maxAge !== undefined) conditions.push(eb("ageYears", "<=", maxAge));
+  if (minRating) conditions.push(eb("ratingAvg", ">=", minRating));
+  return eb.and(conditions);
+}
