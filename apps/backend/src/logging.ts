@@ -1,6 +1,9 @@
 import pg from "pg";
 import { destination, type Logger, pino } from "pino";
 
+// The SQLSTATE class of errors whose message quotes the value at fault.
+const DATA_EXCEPTION_CLASS = "22";
+
 /** JSON lines on standard output, written in batches so that a request never waits for its line. */
 export function createLogger(level: string): Logger {
   return pino(
@@ -9,11 +12,13 @@ export function createLogger(level: string): Logger {
   );
 }
 
-/** The stack alone: an error's other fields, and what PostgreSQL quotes in its message, can hold a member's data. */
-export function loggableStack(error: Error): string | undefined {
-  const quotesInput =
-    error instanceof pg.DatabaseError && error.code?.startsWith("22");
-  return quotesInput
-    ? error.stack?.replace(error.message, `invalid data (${error.code})`)
-    : error.stack;
+/** The stack alone, because pg puts the offending row's values in an error's other fields. */
+export function loggableStack(error: unknown): string | undefined {
+  if (
+    error instanceof pg.DatabaseError &&
+    error.code?.startsWith(DATA_EXCEPTION_CLASS)
+  ) {
+    return error.stack?.replace(error.message, `SQLSTATE ${error.code}`);
+  }
+  return error instanceof Error ? error.stack : undefined;
 }
