@@ -1,5 +1,6 @@
 import { openDiskMediaStore } from "@/gateways/media-store";
 import { type Address, type Api, listen } from "@/http-server";
+import { startJobs } from "@/jobs";
 import { createCatalogMatcher } from "@/recognition/catalog-matcher";
 import { startLabelRecognizer } from "@/recognition/label-recognizer";
 import type { Connection } from "@/schema/connection";
@@ -49,12 +50,13 @@ export async function startServer(
   address: Address,
 ): Promise<number> {
   const server = await listen(api, address);
+  const jobs = startJobs(services);
 
   const toldToStop = new Promise((resolve) =>
     process.on("SIGINT", resolve).on("SIGTERM", resolve),
   );
   void toldToStop.then(async () => {
-    await server.close();
+    await Promise.all([server.close(), jobs.stop()]);
     await services.stop();
   });
   return server.port;

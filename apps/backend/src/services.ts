@@ -7,6 +7,12 @@ import type { CatalogMatcher } from "@/recognition/catalog-matcher";
 import type { Recognizer } from "@/recognition/recognizer";
 import type { Db } from "@/schema/tables";
 
+/** Who runs this server, as the terms and the privacy page name them. */
+export interface Operator {
+  name: string;
+  email: string;
+}
+
 /** Everything that the API needs from outside. An entry point decides which ones are real. */
 export interface Services {
   db: Db;
@@ -19,8 +25,7 @@ export interface Services {
   logger: Logger;
   /** Keys the hashes of values that are few enough to guess, such as sign-in codes. */
   secret: string;
-  /** Who runs this server, as the terms and the privacy page name them. */
-  operator: { name: string; email: string };
+  operator: Operator;
   /** How many of the operator's proxies a request passes on its way here. */
   proxyCount: number;
   now(): Date;

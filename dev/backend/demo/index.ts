@@ -1,4 +1,6 @@
 import { sql } from "kysely";
+import { deleteAccount } from "@/controllers/deletion.controller";
+import { eraseMember } from "@/jobs/erasure";
 import type { Db } from "@/schema/tables";
 import type { Services } from "@/services";
 import { seedDemoCellar } from "./cellar";
@@ -41,6 +43,14 @@ async function hasMembers(db: Db): Promise<boolean> {
   return members.length > 0;
 }
 
-async function removeDemoMembers({ db }: Services): Promise<void> {
-  await db.deleteFrom("users").where("email", "in", DEMO_EMAILS).execute();
+async function removeDemoMembers(services: Services): Promise<void> {
+  const members = await services.db
+    .selectFrom("users")
+    .select("id")
+    .where("email", "in", DEMO_EMAILS)
+    .execute();
+  for (const { id } of members) {
+    await deleteAccount(services, id, { deleteReviews: true });
+    await eraseMember(services, id);
+  }
 }

@@ -8,6 +8,13 @@ import type { TestApi } from "./support/test-api";
 const OPEN_TO_STRANGERS = [
   "GET /drinking-ages",
   "GET /health",
+  "GET /contact",
+  "GET /delete-account",
+  "GET /pages.css",
+  "GET /privacy",
+  "GET /terms",
+  "POST /delete-account",
+  "POST /delete-account/confirm",
   "GET /openapi.json",
   "POST /auth/code",
   "POST /auth/verify",
