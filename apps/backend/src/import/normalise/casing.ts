@@ -1,0 +1,38 @@
+import { capitalise } from "@copita/common/wording";
+import { POSSESSIVES, SMALL_WORDS, SPELLINGS } from "../tables/spellings";
+import { keyOf, keySet, type Word } from "./words";
+
+const byKey = (texts: string[]) =>
+  new Map(texts.map((text) => [keyOf(text), text]));
+const KNOWN_SPELLINGS = byKey(SPELLINGS);
+const KNOWN_POSSESSIVES = byKey(POSSESSIVES);
+const SMALL = keySet(SMALL_WORDS);
+
+const ORDINAL = /^\d+(st|nd|rd|th|er|s|'s)$/i;
+const INITIALS = /^([b-df-hj-np-tv-xz]{2,4}|(\p{Letter}\.)+\p{Letter}?)$/iu;
+
+/** Gives each word the capitals and accents that a label would. */
+export function recase(words: Word[]): Word[] {
+  return words.map((word, index) => {
+    const isLast = index === words.length - 1;
+    const isSmall = index > 0 && !isLast && SMALL.has(word.key);
+    const possessive = isLast ? undefined : KNOWN_POSSESSIVES.get(word.key);
+    const text = isSmall
+      ? word.text.toLowerCase()
+      : (possessive ?? spell(word));
+    return { key: word.key, text };
+  });
+}
+
+function spell({ text, key }: Word): string {
+  const known = KNOWN_SPELLINGS.get(key);
+  if (known) return known;
+  if (ORDINAL.test(text)) return text.toLowerCase();
+  if (text !== text.toUpperCase())
+    return /^[dl]'/.test(text) ? text : capitalise(text);
+  if (/\d/.test(text) || INITIALS.test(text)) return text;
+  return capitalise(text.toLowerCase()).replace(
+    /^(Mc|[ODL]')(\p{Letter}{2,})/u,
+    (_, prefix: string, rest: string) => prefix + capitalise(rest),
+  );
+}

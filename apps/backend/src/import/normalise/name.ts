@@ -1,0 +1,62 @@
+import { ABBREVIATIONS } from "../tables/abbreviations";
+import { list } from "../tables/list";
+import { BRACKETED_NOTES, PACKAGING } from "../tables/packaging";
+import { TERMS } from "../tables/spellings";
+import { phraseBook, phraseSet, replacePhrases } from "./phrases";
+import { keyOf, keySet, toWord, toWords, type Word } from "./words";
+
+const EXPANSIONS = phraseBook(
+  Object.entries(ABBREVIATIONS).flatMap(([wording, shortForms]) =>
+    list(shortForms).map((short): [string, Word[]] => [
+      short,
+      toWords(wording),
+    ]),
+  ),
+);
+const WHOLE_TERMS = phraseBook(TERMS.map((term) => [term, [toWord(term)]]));
+const PACKAGING_PHRASES = phraseSet(PACKAGING);
+const NOTES = keySet(BRACKETED_NOTES);
+
+const BRACKETS = /\(([^)]*)\)?/g;
+const FORMER_NAME = /^\s*(was|formerly|aka)\b/i;
+const BOTTLE_SIZE =
+  /(?<![\d.])(\d+ ?(ml|cl)|(1|3|\d?[.,]\d+) ?(l|lt|ltr|liter)|1\.75|750|375)\b/gi;
+const PERCENTAGE = /\b\d+([.,]\d+)? ?%( ?(abv|vol|alc)\b)?/gi;
+const NUMBER_SIGN = /(#|\bn[or°º]\.?) ?(?=\d)/gi;
+const NUMBER_THEN_UNIT = /(\d)(y|yo|yrs?|years?|pf|prf|proof|pks?|pack)\b/gi;
+const WORD_THEN_NUMBER = /(\p{Letter}{4,})(\d)/gu;
+const STOP_THEN_WORD = /\.(\p{Letter}{3,})/gu;
+const SEPARATORS = /[,:;"“”*_~|!?–—[\]]|(?<=\w\w)\/|\/(?=\w\w)|\p{Control}/gu;
+
+/** Splits a listed name into words, with its abbreviations written out. */
+export function readName(listed: string): Word[] {
+  const text = listed
+    .replace(/[’‘`´]|''/g, "'")
+    .replace(/[™®©]/g, "")
+    .replace(BRACKETS, (_, inside: string) =>
+      isNote(inside) ? " " : ` ${inside} `,
+    )
+    .replace(BOTTLE_SIZE, " ")
+    .replace(PERCENTAGE, " ")
+    .replace(NUMBER_SIGN, " No. ")
+    .replace(NUMBER_THEN_UNIT, "$1 $2")
+    .replace(WORD_THEN_NUMBER, "$1 $2")
+    .replace(STOP_THEN_WORD, ". $1")
+    .replace(/[&+]/g, " $& ")
+    .replace(SEPARATORS, " ");
+  return replacePhrases(toWords(text), EXPANSIONS);
+}
+
+export function withoutPackaging(words: Word[]): Word[] {
+  // A first word is a brand's, as in Glass Vodka.
+  const [first, ...rest] = words;
+  return first ? [first, ...replacePhrases(rest, PACKAGING_PHRASES)] : [];
+}
+
+export function joinTerms(words: Word[]): Word[] {
+  return replacePhrases(words, WHOLE_TERMS);
+}
+
+function isNote(bracketed: string): boolean {
+  return NOTES.has(keyOf(bracketed)) || FORMER_NAME.test(bracketed);
+}

@@ -1,0 +1,52 @@
+import { familyOf, isSpecific, nounOf } from "../normalise/kind";
+import type { Listing } from "../normalise/listing";
+import type { Kind } from "../tables/kinds";
+import { commonest } from "../tally";
+import { tellingWords } from "./name-keys";
+
+/** Listings that are taken to be one spirit, with what they agree on. */
+export interface Bottling {
+  listings: Listing[];
+  /** The telling words of each different name among them. */
+  names: string[][];
+  kind: Kind;
+  isKindNamed: boolean;
+  abvPct: number | null;
+  /** The spirit of the catalog that is among them. */
+  spiritId: string | null;
+}
+
+export function toBottling(listings: Listing[]): Bottling {
+  return summarise(listings, listings.map(tellingWords));
+}
+
+export function joinBottlings(a: Bottling, b: Bottling): Bottling {
+  return summarise([...a.listings, ...b.listings], [...a.names, ...b.names]);
+}
+
+function summarise(listings: Listing[], names: string[][]): Bottling {
+  // Iowa rounds its proofs, and gives some as ABV.
+  const exact = listings.filter(({ source }) => source !== "iowa");
+  return {
+    listings,
+    names: [...new Map(names.map((name) => [name.join(" "), name])).values()],
+    kind: agreedKind(listings),
+    isKindNamed: listings.some(({ isKindNamed }) => isKindNamed),
+    abvPct:
+      commonest(exact.map(({ abvPct }) => abvPct)) ??
+      commonest(listings.map(({ abvPct }) => abvPct)),
+    spiritId: listings.find(({ source }) => source === "catalog")?.code ?? null,
+  };
+}
+
+function agreedKind(listings: Listing[]): Kind {
+  const known = listings.filter(({ kind }) => nounOf(kind) !== "other");
+  const named = known.filter(({ isKindNamed }) => isKindNamed);
+  const family = commonest(
+    (named.length > 0 ? named : known).map(({ kind }) => familyOf(kind)),
+  );
+  const kinds = [...named, ...known]
+    .map(({ kind }) => kind)
+    .filter((kind) => familyOf(kind) === family);
+  return commonest(kinds.filter(isSpecific)) ?? kinds[0] ?? { type: "other" };
+}

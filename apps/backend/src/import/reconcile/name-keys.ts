@@ -1,0 +1,62 @@
+import { withoutCasks } from "../normalise/kind";
+import type { Listing } from "../normalise/listing";
+import { proofWordOf } from "../normalise/numbers";
+import { hasDigit, keyOf, keySet } from "../normalise/words";
+import {
+  EXPRESSION_WORDS,
+  FILLER_WORDS,
+  OPTIONAL_WORDS,
+  SYNONYMS,
+} from "../tables/comparison";
+import { FLAVOURS } from "../tables/flavours";
+import { list } from "../tables/list";
+
+const CANONICAL = new Map(
+  Object.entries(SYNONYMS).flatMap(([word, others]) =>
+    list(others).map((other) => [keyOf(other), keyOf(word)] as const),
+  ),
+);
+const FILLER = keySet(FILLER_WORDS);
+const OPTIONAL = new Set(OPTIONAL_WORDS.map(keyOf).map(canonical));
+const EXPRESSIONS = new Set(
+  [...EXPRESSION_WORDS, ...FLAVOURS].map(keyOf).map(canonical),
+);
+/** Filler, except in "Rum Cask" and the like. */
+const CASK_SPIRITS = keySet(
+  list("rum, cognac, armagnac, calvados, brandy, tequila, mezcal"),
+);
+
+/** The words of a name that can tell one bottle from another, without its proof. */
+export function tellingWords({ words, abvPct }: Listing): string[] {
+  const proof = proofWordOf(words, abvPct);
+  const outsideCasks = withoutCasks(words);
+  const telling = words.filter(
+    (word) =>
+      word !== proof &&
+      (!FILLER.has(word.key) ||
+        (CASK_SPIRITS.has(word.key) && !outsideCasks.includes(word))),
+  );
+  return [...new Set(telling.map(({ key }) => canonical(key)))];
+}
+
+/** The first word is the brand's, so it always counts. */
+export function essentialWords(telling: string[]): string[] {
+  return telling.filter((word, index) => index === 0 || !OPTIONAL.has(word));
+}
+
+/** Two names share a key if they differ only in word order, or only in spacing. */
+export function keysOfName(words: string[]): string[] {
+  const letters = words.filter((word) => !hasDigit(word)).join("");
+  return [
+    words.toSorted().join(" "),
+    [letters, ...words.filter(hasDigit)].join(" "),
+  ];
+}
+
+export function marksExpression(word: string): boolean {
+  return EXPRESSIONS.has(word) || hasDigit(word);
+}
+
+function canonical(key: string): string {
+  return CANONICAL.get(key) ?? key.replace(/(?<=\D{3})s$/, "");
+}

@@ -1,0 +1,26 @@
+import type { ListRow } from "./list-row";
+import { abvOfProof, readBottleMl } from "./measures";
+import { readCsv } from "./table";
+
+const HEADINGS = {
+  code: ["ItemCode"],
+  name: ["Description"],
+  category: ["Category"],
+  size: ["Size"],
+  proof: ["Proof"],
+  country: ["CountryOfOrigin"],
+  container: ["ContainerType"],
+};
+
+export function readOregon(file: Uint8Array): ListRow[] {
+  return readCsv(file, HEADINGS).map((cell) => ({
+    code: cell("code"),
+    name: cell("name"),
+    category: cell("category"),
+    // VAP is a value-added pack: a bottle with glasses or the like.
+    isPack: /pack|vap|can/i.test(cell("container")),
+    abvPct: abvOfProof(cell("proof")),
+    country: cell("country"),
+    bottleMl: readBottleMl(cell("size").replace(/^LITER$/i, "1 L")),
+  }));
+}

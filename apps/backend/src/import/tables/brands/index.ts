@@ -1,0 +1,3 @@
+import type { BrandGroup } from "./brand";
+
+export const BRAND_GROUPS: BrandGroup[] = [];
