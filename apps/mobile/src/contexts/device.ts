@@ -1,0 +1,10 @@
+import { createContext, use } from "react";
+import type { DeviceServices } from "@/lib/device/services";
+
+export const DeviceContext = createContext<DeviceServices | null>(null);
+
+export function useDevice(): DeviceServices {
+  const device = use(DeviceContext);
+  if (!device) throw new Error("The entry point handed in no device services");
+  return device;
+}

@@ -1,0 +1,3 @@
+export function useWaitingGiftCount(): number {
+  return 0;
+}

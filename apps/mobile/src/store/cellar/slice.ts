@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const cellarSlice = createSlice({
+  name: "cellar",
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const nearbySlice = createSlice({
+  name: "nearby",
+  initialState: {},
+  reducers: {},
+});

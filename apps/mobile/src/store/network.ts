@@ -1,0 +1,15 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+export const networkSlice = createSlice({
+  name: "network",
+  initialState: { isOnline: true },
+  reducers: {
+    connectivityChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isOnline = payload;
+    },
+  },
+  selectors: { selectIsOnline: ({ isOnline }) => isOnline },
+});
+
+export const { connectivityChanged } = networkSlice.actions;
+export const { selectIsOnline } = networkSlice.selectors;

@@ -1,0 +1,36 @@
+import type { UnknownAction } from "@reduxjs/toolkit";
+import { randomUUID } from "expo-crypto";
+import { OFFLINE } from "@/lib/api/failure";
+import type { AppThunk } from "@/store/types";
+import { type QueuedWrite, selectWaitingWrites, writeQueued } from "./slice";
+
+export function queueWrite(write: Omit<QueuedWrite, "id">): AppThunk {
+  return async (dispatch, _, { sendWaiting }) => {
+    dispatch(writeQueued({ id: randomUUID(), ...write }));
+    void sendWaiting();
+  };
+}
+
+export function sendQueuedWrites(): AppThunk {
+  return (_dispatch, _getState, { sendWaiting }) => sendWaiting();
+}
+
+/**
+ * Loads something that queued writes change. A reply that overlaps a write may or may not
+ * include it, so only one that was read while the queue stayed empty is kept.
+ */
+export function loadBetweenWrites<Reply>(
+  url: string,
+  loaded: (reply: Reply) => UnknownAction,
+): AppThunk {
+  return async (dispatch, getState, { callServer, sendWaiting }) => {
+    await sendWaiting();
+    const waiting = selectWaitingWrites(getState());
+    if (waiting.length > 0) throw OFFLINE;
+
+    const reply = await callServer<Reply>({ url });
+    if (selectWaitingWrites(getState()) !== waiting)
+      return dispatch(loadBetweenWrites(url, loaded));
+    dispatch(loaded(reply));
+  };
+}

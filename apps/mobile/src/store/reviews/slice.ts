@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const reviewsSlice = createSlice({
+  name: "reviews",
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,24 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from "@reduxjs/toolkit";
+import type { CallServer } from "@/lib/api/client";
+import type { DeviceServices } from "@/lib/device/services";
+import type { SendWaiting } from "./offline-queue/sender";
+import type { RootState } from "./root-reducer";
+
+export interface ThunkTools {
+  device: DeviceServices;
+  callServer: CallServer;
+  sendWaiting: SendWaiting;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  RootState,
+  ThunkTools,
+  UnknownAction
+>;

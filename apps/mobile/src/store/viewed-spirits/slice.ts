@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const viewedSpiritsSlice = createSlice({
+  name: "viewedSpirits",
+  initialState: {},
+  reducers: {},
+});
