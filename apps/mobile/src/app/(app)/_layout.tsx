@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+import { ScreenStack } from "@/components/shell/ScreenStack";
+import { useAccountSync } from "@/hooks/use-account-sync";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function MemberLayout(): ReactElement {
+  useAccountSync();
+  return <ScreenStack />;
+}

@@ -1,0 +1,1 @@
+export { TasteSetupScreen as default } from "@/components/taste/TasteSetupScreen";

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { RADIUS, SPACE } from "@/styles/layout";
+import { Caption, Text } from "./Text";
+
+interface FigureTilesProps {
+  figures: { value: string; label: string }[];
+}
+
+export function FigureTiles({ figures }: FigureTilesProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.tiles}>
+      {figures.map(({ value, label }) => (
+        <View
+          key={label}
+          accessible
+          style={[styles.tile, { backgroundColor: colors.surfaceVariant }]}
+        >
+          <Text variant="headlineSmall">{value}</Text>
+          <Caption>{label}</Caption>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: 88,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+  },
+});

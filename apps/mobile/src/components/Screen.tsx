@@ -1,0 +1,96 @@
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { layout, SPACE } from "@/styles/layout";
+import { IconButton } from "./IconButton";
+import { Heading } from "./Text";
+
+// Titles are large already, and at full scale they would leave no room for what they head.
+const TITLE_SCALE_LIMIT = 1.4;
+
+export interface ScreenProps {
+  title: string;
+  /** Buttons opposite the title. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The first screen of a tab. */
+export function TabScreen({
+  title,
+  actions,
+  children,
+}: ScreenProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View style={[layout.fill, { paddingTop: top }]}>
+      <View style={[layout.wrappingRow, styles.tabHeader]}>
+        <Heading
+          variant="headlineLarge"
+          maxFontSizeMultiplier={TITLE_SCALE_LIMIT}
+          style={styles.tabTitle}
+        >
+          {title}
+        </Heading>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A screen that was opened from another, with the way back. */
+export function Screen({
+  title,
+  actions,
+  children,
+}: ScreenProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View style={[layout.fill, { paddingTop: top }]}>
+      <View style={styles.header}>
+        <BackButton />
+        <Heading
+          variant="headlineSmall"
+          maxFontSizeMultiplier={TITLE_SCALE_LIMIT}
+          numberOfLines={2}
+          style={layout.fill}
+        >
+          {title}
+        </Heading>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function BackButton(): ReactElement {
+  // A screen that a link opened has nothing behind it.
+  return (
+    <IconButton
+      icon="arrow-left"
+      label="Back"
+      onPress={() => (router.canGoBack() ? router.back() : router.replace("/"))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabHeader: {
+    minHeight: 72,
+    paddingHorizontal: SPACE.edge,
+    paddingVertical: SPACE.md,
+  },
+  tabTitle: { flexGrow: 1 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    padding: SPACE.xs,
+    paddingRight: SPACE.sm,
+  },
+});

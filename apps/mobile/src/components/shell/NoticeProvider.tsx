@@ -1,0 +1,69 @@
+import { nanoid } from "@reduxjs/toolkit";
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useState,
+} from "react";
+import { AccessibilityInfo } from "react-native";
+import { Snackbar } from "react-native-paper";
+import {
+  type NoticeAction,
+  NoticeContext,
+  type ShowNotice,
+} from "@/contexts/notices";
+
+const READING_MS = 3500;
+const DECIDING_MS = 7000;
+const ABOVE_TAB_BAR = { bottom: 68 };
+
+interface Notice {
+  id: string;
+  message: string;
+  action?: NoticeAction;
+}
+
+export function NoticeProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [notices, setNotices] = useState<Notice[]>([]);
+  const [current] = notices;
+
+  const showNotice = useCallback<ShowNotice>((message, action) => {
+    const notice = { id: nanoid(), message, action };
+    setNotices((waiting) => withNotice(waiting, notice));
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  return (
+    <NoticeContext value={showNotice}>
+      {children}
+      {current && (
+        <Snackbar
+          key={current.id}
+          visible
+          action={current.action}
+          duration={current.action ? DECIDING_MS : READING_MS}
+          onDismiss={() =>
+            setNotices((waiting) =>
+              waiting.filter((notice) => notice !== current),
+            )
+          }
+          wrapperStyle={ABOVE_TAB_BAR}
+        >
+          {current.message}
+        </Snackbar>
+      )}
+    </NoticeContext>
+  );
+}
+
+/** An action such as Undo is about what just happened, so it goes first. Plain news waits its turn. */
+function withNotice(waiting: Notice[], notice: Notice): Notice[] {
+  if (notice.action) return [notice, ...waiting.slice(1)];
+  return waiting.some(({ message }) => message === notice.message)
+    ? waiting
+    : [...waiting, notice];
+}
