@@ -1,0 +1,3 @@
+export function DrawnMap(): null {
+  return null;
+}
