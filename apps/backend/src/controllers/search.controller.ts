@@ -2,7 +2,7 @@ import { searchWords } from "@copita/common/search-words";
 import type { Aroma } from "@copita/validators/aroma";
 import type { SpiritQuery } from "@copita/validators/catalog";
 import type { Page } from "@copita/validators/page";
-import type { SpiritSummary } from "@copita/validators/spirit";
+import { SPIRIT_TYPES, type SpiritSummary } from "@copita/validators/spirit";
 import { sql } from "kysely";
 import type { Db } from "@/schema/tables";
 import { findCorrections } from "@/search/corrections";
@@ -22,6 +22,7 @@ import {
 import { readUser } from "./users.controller";
 
 const MAX_CORRECTED_WORDS = 8;
+const LONGEST_BROAD_TEXT = 3;
 
 type Results = Page<SpiritSummary>;
 type Search = SpiritQuery & { taste: Aroma };
@@ -53,8 +54,8 @@ async function searchFor(
 ): Promise<Results> {
   const typed = queryAsTyped(words);
 
-  // A first letter or a common word matches much of the catalog, but the best-known bottles alone fill its page.
-  if (words.length === 1 && search.sort === "popularity") {
+  // When the best-known bottles alone fill the page, thousands of other matches need no sorting.
+  if (search.sort === "popularity" && isBroad(words.join(" "))) {
     const ranks = ranksFor(search.sort, typed, search.taste);
     const top = await readSpiritPage(db, topMatchesOf(typed), ranks, search);
     if (top.nextCursor) return top;
@@ -71,6 +72,13 @@ async function searchFor(
       .map((word) => findCorrections(db, word)),
   );
   return readMatches(db, forgivingQuery(words, corrections), search);
+}
+
+function isBroad(text: string): boolean {
+  return (
+    text.length <= LONGEST_BROAD_TEXT ||
+    SPIRIT_TYPES.some((type) => type === text)
+  );
 }
 
 function readMatches(

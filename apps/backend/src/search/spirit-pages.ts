@@ -52,7 +52,7 @@ export async function readSpiritPage(
     .select([
       ...SPIRIT_SUMMARY_COLUMNS,
       "searchText",
-      sql<number[]>`json_build_array(${sql.join(ranks)})`.as("ranks"),
+      sql<number[]>`ARRAY[${sql.join(ranks)}]::float8[]`.as("ranks"),
     ])
     .where((eb) => passes(eb, filters))
     .orderBy(order)
