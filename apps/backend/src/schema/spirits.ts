@@ -10,6 +10,8 @@ interface SpiritsTable extends SpiritFacts {
   /** How well known the bottle is, from 0 to 100. */
   popularity: Generated<number>;
   searchText: string;
+  /** A tsvector; see search/search-columns.ts. */
+  searchTerms: Generated<string>;
   /** The columns that a moderator has set, which imports leave alone. */
   editedFields: Generated<string[]>;
   ratingAvg: number | null;
