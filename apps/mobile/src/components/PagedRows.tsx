@@ -1,0 +1,94 @@
+import type { List } from "@copita/validators/page";
+import { type ComponentProps, type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+import { toFailure } from "@/lib/api/failure";
+import { layout } from "@/styles/layout";
+import { Button } from "./Button";
+import { RowList } from "./RowList";
+import { Loaded, LoadingView } from "./StatusViews";
+import { Caption } from "./Text";
+
+interface Identified {
+  id: string;
+}
+
+/** The result of an infinite query's hook. */
+interface PagedQuery<Row> {
+  /** While new arguments load, these are still the pages of the old ones. */
+  data?: { pages: List<Row>[] };
+  currentData?: { pages: List<Row>[] };
+  error?: unknown;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => { unwrap: () => Promise<unknown> };
+}
+
+interface PagedRowsProps<Row> extends Omit<
+  ComponentProps<typeof RowList<Row>>,
+  "data"
+> {
+  query: PagedQuery<Row>;
+  /** Shown when the list has loaded and has no rows. */
+  empty: ReactElement;
+}
+
+/** A list that reads on as it is scrolled, with its loading, empty, error and offline states. */
+export function PagedRows<Row extends Identified>({
+  query,
+  empty,
+  ListFooterComponent,
+  ...props
+}: PagedRowsProps<Row>): ReactElement {
+  // Old rows may stand in while new ones load, but must not pass for them after a failure.
+  const data = query.error ? query.currentData : query.data;
+  const rows = useMemo(() => rowsOf(data?.pages ?? []), [data]);
+
+  function readOn(): void {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  return (
+    <RowList
+      data={rows}
+      keyExtractor={idOf}
+      onRefresh={() => query.refetch().unwrap()}
+      onEndReached={readOn}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={
+        <Loaded query={{ ...query, data: query.currentData }}>
+          {() => empty}
+        </Loaded>
+      }
+      ListFooterComponent={
+        query.hasNextPage ? <NextPage query={query} /> : ListFooterComponent
+      }
+      {...props}
+    />
+  );
+}
+
+function NextPage({ query }: { query: PagedQuery<unknown> }): ReactElement {
+  if (query.isFetching) return <LoadingView />;
+
+  return (
+    <View style={[layout.page, layout.centred]}>
+      {query.error !== undefined && (
+        <Caption style={layout.centredText}>
+          {toFailure(query.error).message}
+        </Caption>
+      )}
+      <Button kind="outlined" label="Show more" onPress={query.fetchNextPage} />
+    </View>
+  );
+}
+
+/** A row that moved down the list between two reads is on both pages, and is shown once. */
+function rowsOf<Row extends Identified>(pages: List<Row>[]): Row[] {
+  const rows = pages.flatMap(({ items }) => items);
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
+}
+
+function idOf({ id }: Identified): string {
+  return id;
+}

@@ -1,0 +1,107 @@
+import type { SpiritFilters, SpiritSort } from "@copita/validators/catalog";
+import type { SpiritSummary } from "@copita/validators/spirit";
+import type { ListRenderItem } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useCallback } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { PagedRows } from "@/components/PagedRows";
+import { SpiritRow } from "@/components/spirit/SpiritRow";
+import { MessageView } from "@/components/StatusViews";
+import { useDebounced } from "@/hooks/use-debounced";
+import { useSpiritsInfiniteQuery } from "@/lib/api/catalog";
+import { toFailure } from "@/lib/api/failure";
+import { selectTaste } from "@/store/account/slice";
+import { useAppSelector } from "@/store/hooks";
+import { selectIsOnline } from "@/store/network";
+import { StoredSpirits } from "./StoredSpirits";
+
+interface SpiritResultsProps {
+  /** What is in the search box now. */
+  text: string;
+  filters?: SpiritFilters;
+  sort?: SpiritSort;
+  header?: ReactElement;
+  /** The next step to offer when nothing is found. */
+  emptyAction?: (text: string) => ReactNode;
+  /** In place of opening the spirit's page. */
+  onPick?: (spirit: SpiritSummary) => void;
+  /** What else to read again when the list is pulled. */
+  onRefresh?: () => void;
+}
+
+/** The catalog's spirits or, when the server is out of reach, those already on the phone. */
+export function SpiritResults({
+  text,
+  filters,
+  sort,
+  header,
+  emptyAction,
+  onPick,
+  onRefresh,
+}: SpiritResultsProps): ReactElement {
+  const isOnline = useAppSelector(selectIsOnline);
+  const taste = useAppSelector(selectTaste);
+  const q = useDebounced(text.trim());
+  const query = useSpiritsInfiniteQuery({
+    q,
+    ...filters,
+    sort,
+    taste: sort === "match" ? taste : undefined,
+  });
+  const renderItem = useCallback<ListRenderItem<SpiritSummary>>(
+    ({ item }) => <SpiritRow spirit={item} onPress={onPick} />,
+    [onPick],
+  );
+
+  function refresh(): Promise<unknown> {
+    onRefresh?.();
+    return query.refetch({ refetchCachedPages: false }).unwrap();
+  }
+
+  if (!isOnline || (query.isError && !query.currentData)) {
+    return (
+      <>
+        {isOnline ? (
+          <Banner
+            isProblem
+            icon="alert-circle-outline"
+            message={toFailure(query.error).message}
+            action={
+              <Button
+                kind="plain"
+                isCompact
+                label="Try again"
+                onPress={query.refetch}
+              />
+            }
+          />
+        ) : (
+          <Banner icon="cloud-off-outline" message="You're offline" />
+        )}
+        <StoredSpirits text={q} renderItem={renderItem} />
+      </>
+    );
+  }
+
+  return (
+    <PagedRows
+      query={query}
+      renderItem={renderItem}
+      onRefresh={refresh}
+      ListHeaderComponent={header}
+      empty={
+        <MessageView
+          icon="magnify"
+          title="No spirits found"
+          message={
+            q
+              ? `Nothing matches “${q}”. Try fewer words.`
+              : "The catalog has nothing like that yet."
+          }
+        >
+          {emptyAction?.(q)}
+        </MessageView>
+      }
+    />
+  );
+}
