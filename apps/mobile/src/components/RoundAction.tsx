@@ -39,7 +39,7 @@ export function RoundAction({
       >
         <Icon name={icon} colour={isMain ? "onPrimary" : "primary"} />
       </View>
-      <Caption>{label}</Caption>
+      <Caption style={layout.centredText}>{label}</Caption>
     </Tappable>
   );
 }

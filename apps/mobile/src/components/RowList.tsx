@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
 import { useBottomRoom } from "@/hooks/use-bottom-room";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 
@@ -7,6 +11,7 @@ import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 const FOLLOW_THE_DATA = { disabled: true };
 
 interface RowListProps<Row> extends Omit<FlashListProps<Row>, "onRefresh"> {
+  ref?: Ref<FlashListRef<Row>>;
   /** Offers pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }
