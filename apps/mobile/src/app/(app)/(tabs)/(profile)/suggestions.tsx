@@ -1,0 +1,1 @@
+export { MySuggestionsScreen as default } from "@/components/suggestion/MySuggestionsScreen";
