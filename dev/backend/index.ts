@@ -6,6 +6,7 @@ import { startServer, startServices } from "@/server";
 import { readSettings } from "@/settings/read-settings";
 import { createMailbox, signInCodeIn } from "../stand-ins/server/mailbox";
 import { createMemoryPush } from "../stand-ins/server/memory-push";
+import { importListsOnce } from "./catalog";
 import { seedDemoOnce } from "./demo";
 import { requireDatabase } from "./dev-database";
 import { withDevRoutes } from "./dev-routes";
@@ -18,6 +19,7 @@ await requireDatabase(settings.DATABASE_URL);
 const connection = connect(settings.DATABASE_URL);
 console.log("Bringing the database up to date…");
 await prepareDatabase(connection);
+await importListsOnce(connection.db, settings.CATALOG_DIR);
 
 const mailbox = createMailbox((mail) =>
   console.log(`The code for ${mail.to} is ${signInCodeIn(mail)}`),
