@@ -23,16 +23,23 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE UNIQUE INDEX one_wish_per_spirit ON "cellarItems" ("userId", "spiritId") WHERE list = 'wishlist';
 
     CREATE TABLE pours (
-      id uuid PRIMARY KEY,
+      id uuid NOT NULL,
       "cellarItemId" uuid NOT NULL REFERENCES "cellarItems" ON DELETE CASCADE,
       ml integer NOT NULL CHECK (ml >= 0),
       "pouredAt" timestamptz(3) NOT NULL DEFAULT now(),
-      "undoneAt" timestamptz(3)
+      "undoneAt" timestamptz(3),
+      PRIMARY KEY ("cellarItemId", id)
     );
-    CREATE INDEX ON pours ("cellarItemId");
+
+    -- The adds and edits that were applied. They outlive their bottle, so that a repeat revives nothing.
+    CREATE TABLE "cellarWrites" (
+      "userId" uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      id uuid NOT NULL,
+      PRIMARY KEY ("userId", id)
+    );
   `.execute(db);
 }
 
 export async function down(db: Kysely<unknown>): Promise<void> {
-  await sql`DROP TABLE pours, "cellarItems"`.execute(db);
+  await sql`DROP TABLE "cellarWrites", pours, "cellarItems"`.execute(db);
 }

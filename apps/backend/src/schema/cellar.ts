@@ -27,4 +27,5 @@ export interface CellarTables {
     pouredAt: InstantDefaultingToNow;
     undoneAt: Instant | null;
   };
+  cellarWrites: { userId: string; id: string };
 }
