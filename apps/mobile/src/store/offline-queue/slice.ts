@@ -18,7 +18,7 @@ export interface QueuedWrite {
   change: UnknownAction;
 }
 
-interface RefusedWrite {
+export interface RefusedWrite {
   write: QueuedWrite;
   message: string;
 }
@@ -30,26 +30,41 @@ interface QueueState {
 
 const initialState: QueueState = { waiting: [], refused: [] };
 
+function remove(state: QueueState, { id }: QueuedWrite): void {
+  state.waiting = state.waiting.filter((write) => write.id !== id);
+  state.refused = state.refused.filter(({ write }) => write.id !== id);
+}
+
 export const queueSlice = createSlice({
   name: "queue",
   initialState,
   reducers: {
+    /** A new write, or a refused one that gets another try. */
     writeQueued(state, { payload }: PayloadAction<QueuedWrite>) {
+      remove(state, payload);
       state.waiting.push(payload);
     },
     writeAccepted(
       state,
       { payload }: PayloadAction<{ write: QueuedWrite; reply: unknown }>,
     ) {
-      state.waiting = state.waiting.filter(({ id }) => id !== payload.write.id);
+      remove(state, payload.write);
     },
     writeRefused(state, { payload }: PayloadAction<RefusedWrite>) {
-      state.waiting = state.waiting.filter(({ id }) => id !== payload.write.id);
+      remove(state, payload.write);
       state.refused.push(payload);
     },
+    writeDismissed(state, { payload }: PayloadAction<{ write: QueuedWrite }>) {
+      remove(state, payload.write);
+    },
   },
-  selectors: { selectWaitingWrites: ({ waiting }) => waiting },
+  selectors: {
+    selectWaitingWrites: ({ waiting }) => waiting,
+    selectRefusedWrites: ({ refused }) => refused,
+  },
 });
 
-export const { writeQueued, writeAccepted, writeRefused } = queueSlice.actions;
-export const { selectWaitingWrites } = queueSlice.selectors;
+export const { writeQueued, writeAccepted, writeRefused, writeDismissed } =
+  queueSlice.actions;
+export const { selectWaitingWrites, selectRefusedWrites } =
+  queueSlice.selectors;

@@ -5,8 +5,13 @@ import type { AppThunk } from "@/store/types";
 import { type QueuedWrite, selectWaitingWrites, writeQueued } from "./slice";
 
 export function queueWrite(write: Omit<QueuedWrite, "id">): AppThunk {
+  return joinQueue({ ...write, id: randomUUID() });
+}
+
+/** Puts a write last in line. */
+export function joinQueue(write: QueuedWrite): AppThunk {
   return async (dispatch, _, { sendWaiting }) => {
-    dispatch(writeQueued({ id: randomUUID(), ...write }));
+    dispatch(writeQueued(write));
     void sendWaiting();
   };
 }

@@ -1,0 +1,26 @@
+import { countOf } from "@copita/common/wording";
+import { useAppSelector } from "@/store/hooks";
+import {
+  selectRefusedWrites,
+  selectWaitingWrites,
+} from "@/store/offline-queue/slice";
+
+interface SyncStatus {
+  kind: "synced" | "waiting" | "problem";
+  summary: string;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const waiting = useAppSelector(selectWaitingWrites).length;
+  const refused = useAppSelector(selectRefusedWrites).length;
+
+  if (refused > 0) {
+    const summary = `${countOf(refused, "change")} could not be saved`;
+    return { kind: "problem", summary };
+  }
+  if (waiting > 0) {
+    const summary = `${countOf(waiting, "change")} waiting to sync`;
+    return { kind: "waiting", summary };
+  }
+  return { kind: "synced", summary: "Everything is synced" };
+}
