@@ -1,6 +1,15 @@
+import type { List } from "@copita/validators/page";
+import type { BadgeProgress } from "@copita/validators/reward";
 import { type RawBuilder, sql } from "kysely";
 import type { BadgeMeasure } from "@/schema/rewards";
 import type { Db } from "@/schema/tables";
+
+export const REVIEW_MEASURES: BadgeMeasure[] = [
+  "reviews",
+  "aromaProfiles",
+  "countriesReviewed",
+  "typesReviewed",
+];
 
 function measuresOf(userId: string): Record<BadgeMeasure, RawBuilder<number>> {
   const reviews = sql`reviews JOIN spirits ON spirits.id = reviews."spiritId"
@@ -33,4 +42,23 @@ export async function awardBadges(
     ORDER BY code
     ON CONFLICT DO NOTHING
   `.execute(db);
+}
+
+export async function listBadgeProgress(
+  db: Db,
+  userId: string,
+): Promise<List<BadgeProgress>> {
+  const counts = Object.entries(measuresOf(userId)).map(
+    ([measure, count]) => sql`(${sql.lit(measure)}, ${count})`,
+  );
+  const { rows } = await sql<BadgeProgress>`
+    WITH counts (measure, count) AS MATERIALIZED (VALUES ${sql.join(counts)})
+    SELECT code, title, rule, goal, "earnedAt",
+      CASE WHEN "earnedAt" IS NULL THEN least(count, goal) ELSE goal END AS progress
+    FROM badges
+    JOIN counts USING (measure)
+    LEFT JOIN "userBadges" ON "badgeCode" = code AND "userId" = ${userId}
+    ORDER BY "earnedAt" DESC NULLS LAST, count::float8 / goal DESC, goal, code
+  `.execute(db);
+  return { items: rows };
 }

@@ -3,8 +3,11 @@ import {
   LXR_REWARDS,
   type LxrReason,
 } from "@copita/common/lxr";
+import type { Page, PageQuery } from "@copita/validators/page";
+import type { LxrEvent } from "@copita/validators/reward";
 import { sql } from "kysely";
-import type { Trx } from "@/schema/tables";
+import type { Db, Trx } from "@/schema/tables";
+import { readNewestFirst } from "./newest-first";
 import { lockUser } from "./users.controller";
 
 interface Contribution {
@@ -49,6 +52,18 @@ export async function revokeLxr(
     .returning("points")
     .executeTakeFirst();
   if (event) await addToTotal(trx, userId, -event.points);
+}
+
+export function listLxrEvents(
+  db: Db,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<LxrEvent>> {
+  const events = db
+    .selectFrom("lxrEvents")
+    .select(["id", "reason", "points", "createdAt"])
+    .where("userId", "=", userId);
+  return readNewestFirst(events, "lxrEvents", page);
 }
 
 async function addToTotal(

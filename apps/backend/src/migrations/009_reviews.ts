@@ -15,12 +15,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "photoUrl" text REFERENCES photos ON DELETE SET NULL,
       "reportCount" integer NOT NULL DEFAULT 0,
       state text NOT NULL DEFAULT 'visible' CHECK (state IN ('visible', 'hidden', 'deleted')),
+      -- Outlasts a deletion, so that writing the review again does not unhide it.
+      "hiddenBy" text CHECK ("hiddenBy" IN ('reports', 'moderator')),
       "createdAt" timestamptz(3) NOT NULL DEFAULT now(),
       "updatedAt" timestamptz(3) NOT NULL DEFAULT now(),
       UNIQUE ("userId", "spiritId")
     );
     CREATE INDEX ON reviews ("spiritId", "createdAt", id);
     CREATE INDEX ON reviews ("photoUrl") WHERE "photoUrl" IS NOT NULL;
+
+    -- Where a spirit's page looks for similar bottles.
+    CREATE INDEX spirits_by_style ON spirits (type, coalesce(style, ''), popularity DESC) WHERE status = 'active';
 
     -- A report is about either a review or a member.
     CREATE TABLE reports (
@@ -40,5 +45,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 }
 
 export async function down(db: Kysely<unknown>): Promise<void> {
-  await sql`DROP TABLE reports, reviews`.execute(db);
+  await sql`DROP INDEX spirits_by_style; DROP TABLE reports, reviews`.execute(
+    db,
+  );
 }

@@ -1,4 +1,6 @@
 import type { Aroma } from "@copita/validators/aroma";
+import type { ReportReason } from "@copita/validators/report";
+import type { OwnReview } from "@copita/validators/review";
 import type { Generated } from "kysely";
 import type { Instant, InstantDefaultingToNow } from "./columns";
 
@@ -13,8 +15,10 @@ export interface ReviewTables {
     palate: Generated<string>;
     finish: Generated<string>;
     photoUrl: string | null;
+    /** The reports that no moderator has decided yet. */
     reportCount: Generated<number>;
-    state: Generated<"visible" | "hidden" | "deleted">;
+    state: Generated<OwnReview["state"]>;
+    hiddenBy: OwnReview["hiddenBy"];
     createdAt: InstantDefaultingToNow;
     updatedAt: InstantDefaultingToNow;
   };
@@ -23,7 +27,7 @@ export interface ReviewTables {
     reporterId: string | null;
     reviewId: string | null;
     memberId: string | null;
-    reason: string;
+    reason: ReportReason;
     createdAt: InstantDefaultingToNow;
     closedAt: Instant | null;
   };
