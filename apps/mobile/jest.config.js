@@ -1,3 +1,6 @@
+// Far from UTC, so that a day mistaken for an instant fails a test.
+process.env.TZ = "Asia/Tokyo";
+
 const shippedUncompiled = [
   "react-native",
   "@react-native",

@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { TabScreen } from "@/components/Screen";
-
-export default function Scan(): ReactElement {
-  return <TabScreen title="Scan">{null}</TabScreen>;
-}
+export { ScanScreen as default } from "@/components/scan/ScanScreen";

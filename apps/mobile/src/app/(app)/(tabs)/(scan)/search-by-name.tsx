@@ -1,0 +1,1 @@
+export { SearchByNameScreen as default } from "@/components/scan/SearchByNameScreen";
