@@ -7,6 +7,7 @@ const LETTERS_OR_DIGITS = /\d+|[^\d ]+/g;
 // "16 years old" and "16 yo", and what they look like while half typed.
 const STATED_AGE =
   /(?:\baged )?(\d+) (?:y|yo|yrs?|ye|yea|years?|anos|ans)(?: (?:o|ol|old))?\b/g;
+const BOTTLE_SIZE = / \d+ [cm]l\b/g;
 const SPACE_BETWEEN_INITIALS = /(?<=\b[a-z]) (?=[a-z]\b)/g;
 const FILLER_WORDS = new Set(["the", "and"]);
 
@@ -19,6 +20,7 @@ export function searchWords(text: string): string[] {
   const words = runs
     .join(" ")
     .replace(STATED_AGE, "$1")
+    .replace(BOTTLE_SIZE, "")
     .replace(SPACE_BETWEEN_INITIALS, "")
     .replace(/whiskey?/g, "whisky")
     .split(" ");

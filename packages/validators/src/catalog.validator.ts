@@ -3,7 +3,7 @@ import { countrySchema } from "./fields.validator";
 import { pageQuerySchema } from "./page.validator";
 import { spiritTypeSchema } from "./spirit.validator";
 
-export const MAX_SEARCH_LENGTH = 200;
+const MAX_SEARCH_LENGTH = 200;
 
 export const SPIRIT_SORTS = ["popularity", "match", "rating", "name"] as const;
 export type SpiritSort = (typeof SPIRIT_SORTS)[number];
@@ -33,7 +33,7 @@ function omittable<Schema extends z.ZodType>(
     .optional();
 }
 
-const spiritFiltersSchema = z.object({
+export const spiritFiltersSchema = z.object({
   type: omittable(spiritTypeSchema),
   country: omittable(countrySchema),
   minAge: omittable(ageSchema),

@@ -5,24 +5,21 @@ import type { Page } from "@copita/validators/page";
 import { SPIRIT_TYPES, type SpiritSummary } from "@copita/validators/spirit";
 import { sql } from "kysely";
 import type { Db } from "@/schema/tables";
-import { findCorrections } from "@/search/corrections";
+import { readAsMistyped, readAsTyped, type Readings } from "@/search/readings";
 import { ranksFor } from "@/search/spirit-order";
 import {
   ACTIVE_SPIRITS,
+  matchesOf,
   readSpiritPage,
-  spiritsWith,
   topMatchesOf,
 } from "@/search/spirit-pages";
-import {
-  forgivingQuery,
-  hasTerms,
-  queryAsTyped,
-  type TextQuery,
-} from "@/search/text-query";
+import { hasTerms } from "@/search/tsquery";
 import { readUser } from "./users.controller";
 
-const MAX_CORRECTED_WORDS = 8;
 const LONGEST_BROAD_TEXT = 3;
+const MAX_CORRECTED_WORDS = 8;
+const MOST_CHANCE_MATCHES = 3;
+const WELL_KNOWN_POPULARITY = 60;
 
 type Results = Page<SpiritSummary>;
 type Search = SpiritQuery & { taste: Aroma };
@@ -34,25 +31,23 @@ export async function listSpirits(
 ): Promise<Results> {
   const taste =
     query.sort === "match" ? (await readUser(db, userId)).taste : {};
-  if (query.q === "")
-    return readSpiritPage(
-      db,
-      ACTIVE_SPIRITS,
-      ranksFor(query.sort, null, taste),
-      query,
-    );
+  if (query.q === "") {
+    const ranks = ranksFor(query.sort, null, taste);
+    return readSpiritPage(db, ACTIVE_SPIRITS, ranks, query);
+  }
 
   const words = searchWords(query.q);
   if (words.length === 0) return { items: [], nextCursor: null };
   return searchFor(db, words, { ...query, taste });
 }
 
+/** Looks wider at each step. All steps rank a row alike, so a cursor from one holds for the next. */
 async function searchFor(
   db: Db,
   words: string[],
   search: Search,
 ): Promise<Results> {
-  const typed = queryAsTyped(words);
+  const typed = readAsTyped(words);
 
   // When the best-known bottles alone fill the page, thousands of other matches need no sorting.
   if (search.sort === "popularity" && isBroad(words.join(" "))) {
@@ -62,16 +57,15 @@ async function searchFor(
   }
 
   const found = await readMatches(db, typed, search);
-  // Words that only the filters rule out were not mistyped.
-  if (found.items.length > 0 || (await countMatches(db, typed)) > 0)
+  if (
+    found.items.length > MOST_CHANCE_MATCHES ||
+    words.length > MAX_CORRECTED_WORDS
+  )
     return found;
+  if (await seemsSpelledRight(db, typed)) return found;
 
-  const corrections = await Promise.all(
-    words
-      .slice(0, MAX_CORRECTED_WORDS)
-      .map((word) => findCorrections(db, word)),
-  );
-  return readMatches(db, forgivingQuery(words, corrections), search);
+  const mistyped = await readAsMistyped(db, words);
+  return readMatches(db, [...typed, ...mistyped], search);
 }
 
 function isBroad(text: string): boolean {
@@ -83,19 +77,23 @@ function isBroad(text: string): boolean {
 
 function readMatches(
   db: Db,
-  text: TextQuery,
+  readings: Readings,
   search: Search,
 ): Promise<Results> {
-  const ranks = ranksFor(search.sort, text, search.taste);
-  return readSpiritPage(db, spiritsWith(text.byNameOrProducer), ranks, search);
+  const ranks = ranksFor(search.sort, readings, search.taste);
+  return readSpiritPage(db, matchesOf(readings), ranks, search);
 }
 
-async function countMatches(db: Db, text: TextQuery): Promise<number> {
-  const { count } = await db
-    .selectFrom("spirits")
-    .select((eb) => eb.fn.countAll<number>().as("count"))
-    .where("status", "=", sql.lit("active"))
-    .where(hasTerms(text.byNameOrProducer))
-    .executeTakeFirstOrThrow();
-  return count;
+/**
+ * A mistake can match a few obscure bottles by chance, as "bullet" for Bulleit does.
+ * This asks the whole catalog, since words that only a filter rules out are no mistake.
+ */
+async function seemsSpelledRight(db: Db, typed: Readings): Promise<boolean> {
+  const [exactName] = typed;
+  const { rows } = await sql`
+    SELECT FROM (${matchesOf(typed)}) AS spirits
+    HAVING count(*) > ${MOST_CHANCE_MATCHES}
+      OR bool_or(popularity >= ${WELL_KNOWN_POPULARITY} OR ${hasTerms(exactName)})
+  `.execute(db);
+  return rows.length > 0;
 }

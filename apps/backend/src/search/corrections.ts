@@ -1,22 +1,32 @@
 import { sql } from "kysely";
 import type { Db } from "@/schema/tables";
-import { startOf } from "./text-query";
+import { startOf } from "./tsquery";
 
 const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 const CORRECTABLE_WORD = /^[a-z]{3,30}$/;
 // Anything shorter is near the start, or the sound, of too many words.
 const SHORTEST_GUESSED_WORD = 5;
 
-/** What `word` may have been meant as, in tsquery form. Only the likeliest kind of slip is offered. */
-export async function findCorrections(db: Db, word: string): Promise<string[]> {
-  if (!CORRECTABLE_WORD.test(word)) return [];
+/** What a word may have been meant as, in tsquery form. */
+export interface Corrections {
+  slips: string[];
+  soundAlikes: string[];
+}
 
-  const starts = await findWordStarts(db, withinOneSlip(word));
-  const whole = starts.filter(({ isWholeWord }) => isWholeWord);
-  if (whole.length > 0 || word.length < SHORTEST_GUESSED_WORD)
-    return whole.map(({ spelling }) => spelling);
-  if (starts.length > 0) return starts.map(({ spelling }) => startOf(spelling));
-  return findSoundAlikes(db, word);
+export async function findCorrections(
+  db: Db,
+  word: string,
+): Promise<Corrections> {
+  if (!CORRECTABLE_WORD.test(word)) return { slips: [], soundAlikes: [] };
+
+  const { wholeWords, wordStarts } = await lookUp(db, withinOneSlip(word));
+  if (word.length < SHORTEST_GUESSED_WORD)
+    return { slips: wholeWords, soundAlikes: [] };
+
+  return {
+    slips: wholeWords.length > 0 ? wholeWords : wordStarts.map(startOf),
+    soundAlikes: await findSoundAlikes(db, word),
+  };
 }
 
 /** Every spelling with at most one letter dropped, added, changed or swapped with the next. */
@@ -34,33 +44,34 @@ function withinOneSlip(word: string): string[] {
   return [...spellings];
 }
 
-interface WordStart {
-  spelling: string;
-  isWholeWord: boolean;
-}
-
-/** The spellings that some catalog word begins with. */
-async function findWordStarts(
+/** Which spellings are catalog words, and which begin one. */
+async function lookUp(
   db: Db,
   spellings: string[],
-): Promise<WordStart[]> {
-  const { rows } = await sql<WordStart>`
-    SELECT spelling, word = spelling AS "isWholeWord"
+): Promise<{ wholeWords: string[]; wordStarts: string[] }> {
+  const { rows } = await sql<{ spelling: string; word: string }>`
+    SELECT spelling, word
     FROM unnest(${spellings}::text[]) AS spelling,
       LATERAL (SELECT word FROM "catalogWords" WHERE word >= spelling ORDER BY word LIMIT 1) AS nearest
     WHERE starts_with(word, spelling)
   `.execute(db);
-  return rows;
+
+  return {
+    wholeWords: rows
+      .filter(({ spelling, word }) => spelling === word)
+      .map(({ word }) => word),
+    wordStarts: rows.map(({ spelling }) => spelling),
+  };
 }
 
-/** For a name spelled by ear, such as "lafroig". At least half of its letters must be right. */
+/** For a name spelled by ear, such as "lafroig": those within two letters of it, or else the nearest. */
 async function findSoundAlikes(db: Db, word: string): Promise<string[]> {
   const { rows } = await sql<{ word: string }>`
     SELECT word FROM "catalogWords"
     WHERE dmetaphone(word) = dmetaphone(${word})
       AND length(word) BETWEEN ${word.length - 2} AND ${word.length + 3}
       AND levenshtein(word, ${word}) * 2 <= ${word.length}
-    ORDER BY levenshtein(word, ${word})
+    ORDER BY greatest(levenshtein(word, ${word}), 2)
     FETCH FIRST ROW WITH TIES
   `.execute(db);
   return rows.map((row) => row.word);

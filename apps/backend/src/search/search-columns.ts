@@ -42,7 +42,7 @@ function descriptionsOf({
 }: SpiritFacts): string[] {
   return [
     type !== "other" && type,
-    type === "bourbon" && "whisky",
+    type === "bourbon" && "straight whisky",
     type === "whisky" && country && WHISKY_NATIONALITIES[country],
     type === "whisky" && region?.includes("Scotland") && "Scotch",
     style,

@@ -2,7 +2,8 @@ import type { Aroma } from "@copita/validators/aroma";
 import type { SpiritSort } from "@copita/validators/catalog";
 import { type RawBuilder, sql } from "kysely";
 import { compatibilitySql } from "./compatibility-sql";
-import { hasTerms, type TextQuery } from "./text-query";
+import type { Readings } from "./readings";
+import { hasTerms } from "./tsquery";
 
 /** A number to sort by. All of them ascend, so that one row comparison finds the next page. */
 export type Rank = RawBuilder<number>;
@@ -15,12 +16,12 @@ const MOST_REVIEWED: Rank = sql`-"ratingCount"::float8`;
 /** What a list is sorted by, before the name. */
 export function ranksFor(
   sort: SpiritSort,
-  text: TextQuery | null,
+  readings: Readings | null,
   taste: Aroma,
 ): Rank[] {
   switch (sort) {
     case "popularity":
-      return text ? [closenessTo(text), BEST_KNOWN] : [BEST_KNOWN];
+      return readings ? [closestOf(readings), BEST_KNOWN] : [BEST_KNOWN];
     case "match":
       return [
         sql`-coalesce(${compatibilitySql(taste)}, -1)::float8`,
@@ -33,6 +34,9 @@ export function ranksFor(
   }
 }
 
-function closenessTo({ exactName, byName }: TextQuery): Rank {
-  return sql`(CASE WHEN ${hasTerms(exactName)} THEN 0 WHEN ${hasTerms(byName)} THEN 1 ELSE 2 END)::float8`;
+function closestOf(readings: Readings): Rank {
+  const cases = readings.map(
+    (reading, index) => sql`WHEN ${hasTerms(reading)} THEN ${sql.lit(index)}`,
+  );
+  return sql`(CASE ${sql.join(cases, sql` `)} END)::float8`;
 }

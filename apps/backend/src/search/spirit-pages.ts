@@ -14,24 +14,25 @@ import { z } from "zod";
 import { readCursor, toPage } from "@/controllers/paging";
 import { SPIRIT_SUMMARY_COLUMNS } from "@/controllers/spirits.controller";
 import type { Db, Tables } from "@/schema/tables";
+import type { Readings } from "./readings";
 import { BEST_KNOWN, type Rank } from "./spirit-order";
-import { hasTerms, type TextQuery } from "./text-query";
+import { anyOf, hasTerms } from "./tsquery";
 
-const BEST_KNOWN_COUNT = 2000;
+const BEST_KNOWN_COUNT = 1000;
 
 type SpiritRow = Selectable<Tables["spirits"]>;
 type SpiritRows = RawBuilder<SpiritRow>;
 
 export const ACTIVE_SPIRITS: SpiritRows = sql`SELECT * FROM spirits WHERE status = 'active'`;
 
-export function spiritsWith(terms: string): SpiritRows {
-  return sql`${ACTIVE_SPIRITS} AND ${hasTerms(terms)}`;
+export function matchesOf(readings: string[]): SpiritRows {
+  return sql`${ACTIVE_SPIRITS} AND ${hasTerms(anyOf(readings))}`;
 }
 
 /** The head of a search's results: any exact name, then the best-known bottles that match by name. */
-export function topMatchesOf({ exactName, byName }: TextQuery): SpiritRows {
+export function topMatchesOf([exactName, byName]: Readings): SpiritRows {
   return sql`
-    ${spiritsWith(exactName)}
+    ${matchesOf([exactName])}
     UNION ALL
     SELECT * FROM (
       ${ACTIVE_SPIRITS} ORDER BY ${BEST_KNOWN}, "searchText", id LIMIT ${sql.lit(BEST_KNOWN_COUNT)}

@@ -27,6 +27,7 @@ describe("a search", () => {
     ["an extra space", "12 glen tester", "The Glentester 12 Year Old"],
     ["a shortened age", "test 16yo", "Test 16 Year Old"],
     ["a half-typed age", "test 16 year o", "Test 16 Year Old"],
+    ["a bottle size", "test 16 700ml", "Test 16 Year Old"],
     ["a half-typed word", "glen te", "Glen Test"],
     ["the other whisky", "test whisky", "Test Irish Whiskey"],
     ["a dropped letter", "glentster", "Glentester"],
@@ -152,6 +153,43 @@ describe("results", () => {
     expect(await namesListed(member, { q: "rester" })).toEqual([
       "Tester",
       "Jester",
+    ]);
+  });
+
+  test("go on to the likely meaning when a mistake matches by chance", async ({
+    api,
+    member,
+  }) => {
+    await addSpirit(api, { name: "Gray Tester Gold", popularity: 0 });
+    await addSpirit(api, { name: "Grey Tester", popularity: 90 });
+
+    expect(await namesListed(member, { q: "gray tester" })).toEqual([
+      "Gray Tester Gold",
+      "Grey Tester",
+    ]);
+  });
+
+  test("hold no corrections once a well-known bottle matches", async ({
+    api,
+    member,
+  }) => {
+    await addSpirit(api, { name: "Grey Tester Gold", popularity: 90 });
+    await addSpirit(api, { name: "Gray Tester", popularity: 0 });
+
+    expect(await namesListed(member, { q: "grey tester" })).toEqual([
+      "Grey Tester Gold",
+    ]);
+  });
+
+  test("allow for a word that sounds right but belongs to another bottle", async ({
+    api,
+    member,
+  }) => {
+    await addSpirit(api, { name: "Johnnie Tester" });
+    await addSpirit(api, { name: "Johnny Bystander" });
+
+    expect(await namesListed(member, { q: "johnny tester" })).toEqual([
+      "Johnnie Tester",
     ]);
   });
 
