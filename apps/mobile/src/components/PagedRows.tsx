@@ -1,5 +1,12 @@
 import type { List } from "@copita/validators/page";
-import { type ComponentProps, type ReactElement, useMemo } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import {
+  type ComponentProps,
+  type ReactElement,
+  useEffect,
+  useMemo,
+  useRef,
+} from "react";
 import { View } from "react-native";
 import { toFailure } from "@/lib/api/failure";
 import { layout } from "@/styles/layout";
@@ -17,6 +24,7 @@ interface PagedQuery<Row> {
   /** While new arguments load, these are still the pages of the old ones. */
   data?: { pages: List<Row>[] };
   currentData?: { pages: List<Row>[] };
+  originalArgs?: unknown;
   error?: unknown;
   isFetching: boolean;
   hasNextPage: boolean;
@@ -44,12 +52,19 @@ export function PagedRows<Row extends Identified>({
   const data = query.error ? query.currentData : query.data;
   const rows = useMemo(() => rowsOf(data?.pages ?? []), [data]);
 
+  const list = useRef<FlashListRef<Row>>(null);
+  const request = JSON.stringify(query.originalArgs);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [request]);
+
   function readOn(): void {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
 
   return (
     <RowList
+      ref={list}
       data={rows}
       keyExtractor={idOf}
       onRefresh={() => query.refetch().unwrap()}

@@ -1,0 +1,115 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { openApp, tap, type } from "@/__tests__/support/app";
+import { createPhone } from "@/__tests__/support/phone";
+import { setUpServer } from "@/__tests__/support/server";
+
+const server = setUpServer();
+
+const WHISKY = {
+  name: "Glen Test",
+  ageYears: 18,
+  popularity: 90,
+  ratingCount: 3,
+  ratingAvg: 4,
+  communityAroma: { peaty: 5 },
+};
+const TEQUILA = {
+  name: "Test Añejo",
+  type: "tequila",
+  country: "MX",
+  ratingCount: 3,
+  ratingAvg: 4,
+  communityAroma: { sweet: 5 },
+};
+
+async function openExplore(memberFields = {}) {
+  await server.fixture("addSpirit", WHISKY);
+  await server.fixture("addSpirit", TEQUILA);
+  await openApp(server, { member: await server.addMember(memberFields) });
+  await expectListed(["Glen Test", "Test Añejo"]);
+}
+
+function expectListed(names: string[]) {
+  return waitFor(() =>
+    expect(
+      screen.queryAllByText(/Test/).map(({ props }) => props.children),
+    ).toEqual(names),
+  );
+}
+
+test("a category chip shows its count and narrows the list", async () => {
+  await openExplore();
+
+  await tap("Tequila 1", "radio");
+
+  await expectListed(["Test Añejo"]);
+});
+
+test("the list follows what is typed", async () => {
+  await openExplore();
+
+  await type("Search spirits", "anejo");
+
+  await expectListed(["Test Añejo"]);
+});
+
+test("a search that finds nothing offers to suggest the spirit", async () => {
+  await openExplore();
+
+  await type("Search spirits", "Unheard Of");
+  await tap("Suggest new spirit");
+
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Unheard Of");
+});
+
+test("applied filters narrow the list and are counted", async () => {
+  await openExplore();
+
+  await tap("Filters");
+  await tap("18–24", "radio");
+  await tap("Country");
+  await tap("United Kingdom", "radio");
+  await tap("Show spirits");
+
+  await expectListed(["Glen Test"]);
+  expect(screen.getByLabelText("Filters, 2 on")).toBeOnTheScreen();
+});
+
+test("closing the filters discards the draft", async () => {
+  await openExplore();
+
+  await tap("Filters");
+  await tap("18–24", "radio");
+  await tap("Close");
+
+  expect(screen.getByRole("button", { name: "Filters" })).toBeOnTheScreen();
+});
+
+test("resetting the filters brings every spirit back", async () => {
+  await openExplore();
+  await tap("Tequila 1", "radio");
+  await expectListed(["Test Añejo"]);
+
+  await tap("Filters, 1 on");
+  await tap("Reset");
+  await tap("Show spirits");
+
+  await waitFor(() => expect(screen.getAllByText(/Test/)).toHaveLength(2));
+});
+
+test("best match asks for a taste when there is none", async () => {
+  await openExplore();
+
+  await tap("Sort");
+  await tap("Best match", "radio");
+
+  expect(await screen.findByText("Set your taste")).toBeOnTheScreen();
+});
+
+test("a server that cannot be reached is named, with a way to try again", async () => {
+  const phone = createPhone({ url: `${server.url}/nowhere` });
+
+  await openApp(server, { member: await server.addMember(), phone });
+
+  expect(await screen.findByText("Try again")).toBeOnTheScreen();
+});
