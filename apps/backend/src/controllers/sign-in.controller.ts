@@ -1,6 +1,7 @@
 import type { SignIn, VerifyRequest } from "@copita/validators/auth";
 import { Refusal } from "@/errors";
 import type { Services } from "@/services";
+import { redeemAtSignUp } from "./codes.controller";
 import { refuseUnderage } from "./drinking-ages.controller";
 import { startSession } from "./sessions.controller";
 import {
@@ -17,7 +18,18 @@ export async function signIn(
 ): Promise<SignIn> {
   const code = await checkSignInCode(services, request, networkAddress);
   const account = await findAccount(services.db, request.email);
-  if (!account) return signUp(services, request, code);
+  if (!account) {
+    const signedUp = await signUp(services, request, code);
+    if (!request.promoCode) return signedUp;
+
+    const redeemer = { userId: signedUp.user.id, networkAddress };
+    const promoMessage = await redeemAtSignUp(
+      services,
+      redeemer,
+      request.promoCode,
+    );
+    return { ...signedUp, promoMessage };
+  }
   if (account.suspendedAt)
     throw new Refusal(
       403,

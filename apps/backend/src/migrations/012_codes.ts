@@ -8,6 +8,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       city text NOT NULL,
       "startDate" date NOT NULL
     );
+    CREATE UNIQUE INDEX ON "tradeShows" (lower(name), lower(city), "startDate");
 
     CREATE TABLE codes (
       code text PRIMARY KEY CHECK (code = upper(code)),
@@ -20,6 +21,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "createdAt" timestamptz(3) NOT NULL DEFAULT now(),
       CHECK ((kind = 'tradeshow') = ("tradeShowId" IS NOT NULL))
     );
+    CREATE INDEX ON codes ("createdAt", code);
 
     CREATE TABLE redemptions (
       "userId" uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -1,3 +1,4 @@
+import type { CodeKind } from "@copita/validators/code";
 import type { Generated } from "kysely";
 import type { Instant, InstantDefaultingToNow } from "./columns";
 
@@ -10,7 +11,7 @@ export interface CodeTables {
   };
   codes: {
     code: string;
-    kind: "promo" | "referral" | "tradeshow";
+    kind: CodeKind;
     offer: string;
     tradeShowId: string | null;
     expiresAt: Instant;

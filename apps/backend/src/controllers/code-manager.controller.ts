@@ -1,0 +1,137 @@
+import {
+  type Code,
+  codeTermsSchema,
+  type NewCode,
+  type NewTradeShow,
+} from "@copita/validators/code";
+import type { Page, PageQuery } from "@copita/validators/page";
+import { type SelectQueryBuilder, type SqlBool, sql } from "kysely";
+import { z } from "zod";
+import { notFound, Refusal } from "@/errors";
+import type { Db, Tables, Trx } from "@/schema/tables";
+import type { Services } from "@/services";
+import { instantSchema } from "@copita/validators/fields";
+import { OFFER_COLUMNS } from "./codes.controller";
+import { recordDecision } from "./decisions.controller";
+import { readCursor, toPage } from "./paging";
+
+const cursorSchema = z.tuple([
+  instantSchema.pipe(z.coerce.date()),
+  codeTermsSchema.shape.code,
+]);
+
+export async function listCodes(
+  { db, now }: Services,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Code>> {
+  let query = selectCodes(db, now())
+    .orderBy("createdAt", "desc")
+    .orderBy("code", "desc")
+    .limit(limit + 1);
+
+  const last = readCursor(cursor, cursorSchema);
+  if (last)
+    query = query.where(
+      sql<SqlBool>`("createdAt", code) < (${sql.join(last)})`,
+    );
+  return toPage(await query.execute(), limit, ({ createdAt, code }) => [
+    createdAt,
+    code,
+  ]);
+}
+
+export async function createCode(
+  { db, now }: Services,
+  moderatorId: string,
+  { tradeShow, ...terms }: NewCode,
+): Promise<Code> {
+  const expiresAt = new Date(terms.expiresAt);
+  if (expiresAt <= now())
+    throw new Refusal(
+      422,
+      "expiry_passed",
+      "The code's last day has already passed.",
+    );
+
+  return db.transaction().execute(async (trx) => {
+    const tradeShowId = tradeShow && (await findOrAddTradeShow(trx, tradeShow));
+    await trx
+      .insertInto("codes")
+      .values({ ...terms, expiresAt, tradeShowId, createdAt: now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("code")
+      .executeTakeFirstOrThrow(
+        () =>
+          new Refusal(
+            409,
+            "code_taken",
+            "That code already exists. Choose another.",
+          ),
+      );
+    await recordDecision(
+      trx,
+      { moderatorId, action: "code_created", subject: terms.code },
+      now(),
+    );
+    return readCode(trx, terms.code, now());
+  });
+}
+
+/** The code expires now, and its offer with it. One that has expired already is left as it is. */
+export function endCode(
+  { db, now }: Services,
+  moderatorId: string,
+  code: string,
+): Promise<Code> {
+  return db.transaction().execute(async (trx) => {
+    const ended = await trx
+      .updateTable("codes")
+      .set({ expiresAt: now() })
+      .where("code", "=", code)
+      .where("expiresAt", ">", now().toISOString())
+      .returning("code")
+      .executeTakeFirst();
+    if (ended)
+      await recordDecision(
+        trx,
+        { moderatorId, action: "code_ended", subject: code },
+        now(),
+      );
+    return readCode(trx, code, now());
+  });
+}
+
+function selectCodes(
+  db: Db,
+  now: Date,
+): SelectQueryBuilder<Tables, "codes", Code> {
+  return db
+    .selectFrom("codes")
+    .select(OFFER_COLUMNS)
+    .select(["tradeShowId", "maxUses", "uses", "createdAt"])
+    .select(sql<boolean>`"expiresAt" <= ${now}`.as("hasExpired"));
+}
+
+function readCode(db: Db, code: string, now: Date): Promise<Code> {
+  return selectCodes(db, now)
+    .where("code", "=", code)
+    .executeTakeFirstOrThrow(() => notFound("code"));
+}
+
+async function findOrAddTradeShow(
+  trx: Trx,
+  show: NewTradeShow,
+): Promise<string> {
+  const { id } = await trx
+    .insertInto("tradeShows")
+    .values(show)
+    // An update that changes nothing, because only a row that is written is returned.
+    .onConflict((conflict) =>
+      conflict
+        .expression(sql`lower(name), lower(city), "startDate"`)
+        .doUpdateSet({ startDate: show.startDate }),
+    )
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return id;
+}
