@@ -1,3 +1,4 @@
+import type { GiftState } from "@copita/validators/gift";
 import type { Generated } from "kysely";
 import type { InstantDefaultingToNow } from "./columns";
 
@@ -9,7 +10,7 @@ export interface GiftTables {
     spiritId: string;
     sourceCellarItemId: string | null;
     message: string | null;
-    state: Generated<"pending" | "accepted" | "declined" | "cancelled">;
+    state: Generated<GiftState>;
     createdAt: InstantDefaultingToNow;
   };
 }

@@ -1,0 +1,161 @@
+import { defaultBottleMl } from "@copita/common/volume";
+import type { CellarItem } from "@copita/validators/cellar";
+import type { Gift, GiftState } from "@copita/validators/gift";
+import { type SqlBool, sql } from "kysely";
+import { notFound, Refusal } from "@/errors";
+import type { Trx } from "@/schema/tables";
+import type { Services } from "@/services";
+import { awardBadges } from "./badges.controller";
+import { readGift } from "./gift-lists.controller";
+import { lockParties, tellOtherParty } from "./gift-parties";
+import { awardLxr } from "./lxr.controller";
+import { resolveSpiritId } from "./spirits.controller";
+
+type Outcome = Exclude<GiftState, "pending">;
+type Bottle = Pick<CellarItem, "bottleMl" | "remainingMl" | "state">;
+
+interface Answer {
+  giftId: string;
+  outcome: Outcome;
+}
+
+/** Ends a pending gift. The same answer again changes nothing, and any other is refused. */
+export async function settleGift(
+  services: Services,
+  userId: string,
+  answer: Answer,
+): Promise<Gift> {
+  const { giftId, outcome } = answer;
+
+  const { gift, hasChanged } = await services.db
+    .transaction()
+    .execute(async (trx) => {
+      const before = await lockGift(trx, userId, answer);
+      if (before.state === outcome) return { gift: before, hasChanged: false };
+      if (before.state !== "pending")
+        throw new Refusal(
+          409,
+          "gift_settled",
+          `That gift has already been ${before.state}.`,
+        );
+
+      await trx
+        .updateTable("gifts")
+        .set({ state: outcome })
+        .where("id", "=", giftId)
+        .execute();
+      if (outcome === "accepted") {
+        await addToCollection(trx, userId, before);
+        await rewardGiver(trx, before, services.now());
+      }
+      return { gift: await readGift(trx, giftId), hasChanged: true };
+    });
+
+  if (hasChanged) tellOtherParty(services, gift);
+  return gift;
+}
+
+/**
+ * Cancels every pending gift of one member, or those between two, whoever sent them.
+ * The members stay locked, so that no new gift slips in before the transaction ends.
+ */
+export async function cancelPendingGifts(
+  trx: Trx,
+  ...userIds: [string] | [string, string]
+): Promise<void> {
+  await lockParties(trx, userIds);
+  const pending = trx
+    .selectFrom("gifts")
+    .select("id")
+    .where("state", "=", "pending")
+    .where((eb) =>
+      eb.and(
+        userIds.map(
+          (id) => sql<SqlBool>`${id}::uuid IN ("fromUserId", "toUserId")`,
+        ),
+      ),
+    )
+    .orderBy("id")
+    .forUpdate();
+  await trx
+    .updateTable("gifts")
+    .set({ state: "cancelled" })
+    .where("id", "in", pending)
+    .execute();
+}
+
+/** A gift only changes while one of its members is locked, so what this reads stays true. */
+async function lockGift(
+  trx: Trx,
+  userId: string,
+  { giftId, outcome }: Answer,
+): Promise<Gift> {
+  const { spiritId, fromUserId, toUserId } = await trx
+    .selectFrom("gifts")
+    .select(["spiritId", "fromUserId", "toUserId"])
+    .where("id", "=", giftId)
+    .where(outcome === "cancelled" ? "fromUserId" : "toUserId", "=", userId)
+    .executeTakeFirstOrThrow(() => notFound("gift"));
+
+  await resolveSpiritId(trx, spiritId, userId);
+  await lockParties(
+    trx,
+    [fromUserId, toUserId].filter((id) => id !== null),
+  );
+  return readGift(trx, giftId);
+}
+
+/** A new row, so that none of the giver's price, notes or pours comes with the bottle. */
+async function addToCollection(
+  trx: Trx,
+  userId: string,
+  { id: giftId, spiritId, sourceCellarItemId }: Gift,
+): Promise<void> {
+  const bottle = sourceCellarItemId
+    ? await takeFromGiver(trx, sourceCellarItemId)
+    : await newBottleFor(trx, userId);
+  await trx
+    .insertInto("cellarItems")
+    .values({
+      ...bottle,
+      userId,
+      spiritId,
+      giftId,
+      list: "collection",
+      source: "gift",
+    })
+    .execute();
+  await awardBadges(trx, userId, ["bottles"]);
+}
+
+function takeFromGiver(trx: Trx, cellarItemId: string): Promise<Bottle> {
+  return trx
+    .deleteFrom("cellarItems")
+    .where("id", "=", cellarItemId)
+    .returning(["bottleMl", "remainingMl", "state"])
+    .executeTakeFirstOrThrow();
+}
+
+async function newBottleFor(trx: Trx, userId: string): Promise<Bottle> {
+  const { country } = await trx
+    .selectFrom("users")
+    .select("country")
+    .where("id", "=", userId)
+    .executeTakeFirstOrThrow();
+  const bottleMl = defaultBottleMl(country);
+  return { bottleMl, remainingMl: bottleMl, state: "sealed" };
+}
+
+async function rewardGiver(
+  trx: Trx,
+  { id, fromUserId }: Gift,
+  now: Date,
+): Promise<void> {
+  if (!fromUserId) return;
+  await awardLxr(
+    trx,
+    { userId: fromUserId, reason: "giftAccepted", sourceId: id },
+    now,
+  );
+  await awardBadges(trx, fromUserId, ["giftsAccepted"]);
+}
