@@ -3,6 +3,7 @@ import {
   spawn,
   type SpawnOptions,
 } from "node:child_process";
+import { createServer } from "node:net";
 import { setTimeout } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { readSettings } from "@/settings/read-settings";
@@ -11,6 +12,7 @@ import { requireDatabase } from "./backend/dev-database";
 import { devSettingsSchema } from "./backend/settings";
 
 const HEALTH_POLL_MS = 250;
+const SHUTDOWN_MS = 1000;
 
 const WELCOME = `
 Copita is starting.
@@ -23,7 +25,9 @@ Copita is starting.
 const { DATABASE_URL, PORT } = readSettings(devSettingsSchema);
 const children: ChildProcess[] = [];
 
-function stopAll(exitCode: number): never {
+async function stopAll(exitCode: number): Promise<void> {
+  // Ctrl+C reaches the children too, and a second signal would cut their shutdown short.
+  await setTimeout(SHUTDOWN_MS);
   for (const child of children) child.kill();
   process.exit(exitCode);
 }
@@ -35,6 +39,13 @@ function runTool(tool: string, args: string[], options: SpawnOptions): void {
   children.push(child);
 }
 
+function isPortFree(): Promise<boolean> {
+  return new Promise((resolve) => {
+    const probe = createServer().on("error", () => resolve(false));
+    probe.listen(PORT, () => probe.close(() => resolve(true)));
+  });
+}
+
 function isApiHealthy(): Promise<boolean> {
   return fetch(`http://127.0.0.1:${PORT}/health`).then(
     (reply) => reply.ok,
@@ -44,8 +55,14 @@ function isApiHealthy(): Promise<boolean> {
 
 process.on("SIGINT", () => stopAll(0)).on("SIGTERM", () => stopAll(0));
 
-// Checked here too, because a watcher outlives an API that fails to start.
+// Checked here, because the watcher outlives an API that fails to start.
 await requireDatabase(DATABASE_URL);
+if (!(await isPortFree())) {
+  console.error(
+    `Port ${PORT} is in use. Stop what is using it, or set PORT in .env.`,
+  );
+  process.exit(1);
+}
 
 // Expo alone reads the keyboard.
 runTool("tsx/cli", ["watch", "--clear-screen=false", "dev/backend/index.ts"], {

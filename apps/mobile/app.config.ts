@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withGradleProperties } from "expo/config-plugins";
 
 const LIGHT_GROUND = "#FAF6EF";
 const DARK_GROUND = "#17120D";
@@ -90,4 +91,12 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// Android gives AsyncStorage 6 MB unless asked, which a large cellar outgrows.
+export default withGradleProperties(config, (gradle) => {
+  gradle.modResults.push({
+    type: "property",
+    key: "AsyncStorage_db_size_in_MB",
+    value: "200",
+  });
+  return gradle;
+});

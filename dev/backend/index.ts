@@ -5,7 +5,6 @@ import { connect } from "@/schema/connection";
 import { startServer, startServices } from "@/server";
 import { readSettings } from "@/settings/read-settings";
 import { createMailbox, signInCodeIn } from "../stand-ins/server/mailbox";
-import { createMemoryPush } from "../stand-ins/server/memory-push";
 import { importListsOnce } from "./catalog";
 import { seedDemoOnce } from "./demo";
 import { requireDatabase } from "./dev-database";
@@ -27,7 +26,6 @@ const mailbox = createMailbox((mail) =>
 const services = await startServices(connection, {
   ...DEV_SITE,
   mailer: mailbox,
-  push: createMemoryPush(),
   recognitionWorkers: 1,
   mediaDirectory: settings.MEDIA_DIR,
   logger: pino({ level: "warn" }),

@@ -1,4 +1,5 @@
 import { openDiskMediaStore } from "@/gateways/media-store";
+import { startPushHub } from "@/gateways/push";
 import { type Address, type Api, listen } from "@/http-server";
 import { startJobs } from "@/jobs";
 import { createCatalogMatcher } from "@/recognition/catalog-matcher";
@@ -9,7 +10,7 @@ import type { Services } from "@/services";
 /** What an entry point chooses. Every other service is the real one. */
 interface Choices extends Pick<
   Services,
-  "mailer" | "logger" | "secret" | "operator" | "proxyCount" | "push"
+  "mailer" | "logger" | "secret" | "operator" | "proxyCount"
 > {
   mediaDirectory: string;
   recognitionWorkers: number;
@@ -23,6 +24,7 @@ export async function startServices(
   { db, pool, close }: Connection,
   { mediaDirectory, recognitionWorkers, ...chosen }: Choices,
 ): Promise<RunningServices> {
+  const push = await startPushHub(pool);
   const matcher = createCatalogMatcher(db);
   const recognizer = await startLabelRecognizer({
     matcher,
@@ -33,11 +35,12 @@ export async function startServices(
     db,
     pool,
     mediaStore: await openDiskMediaStore(mediaDirectory),
+    push,
     matcher,
     recognizer,
     now: () => new Date(),
     async stop() {
-      await recognizer.close();
+      await Promise.all([push.close(), recognizer.close()]);
       await close();
     },
   };

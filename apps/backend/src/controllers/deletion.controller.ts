@@ -2,6 +2,8 @@ import type { AccountDeletion } from "@copita/validators/account";
 import { Refusal } from "@/errors";
 import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
+import { cancelPendingGifts } from "./gift-answers.controller";
+import { deleteReviewsBy } from "./reviews.controller";
 import { checkSignInCode, spendSignInCode } from "./sign-in-codes.controller";
 import { findAccount } from "./users.controller";
 
@@ -39,7 +41,8 @@ async function closeAccount(
   { deleteReviews }: AccountDeletion,
   now: Date,
 ): Promise<void> {
-  void deleteReviews;
+  if (deleteReviews) await deleteReviewsBy(trx, userId, now);
+  await cancelPendingGifts(trx, userId);
   await trx
     .updateTable("users")
     .set({ deletionRequestedAt: now })

@@ -22,6 +22,7 @@ function rowsHeldAbout(
     blocks: own,
     cellarImports: own,
     cellarItems: own,
+    cellarWrites: own,
     decisions: sql`"moderatorId" = ${userId}`,
     gifts: sql`"fromUserId" = ${userId} OR "toUserId" = ${userId}`,
     lxrEvents: own,

@@ -4,6 +4,7 @@ import { Refusal } from "@/errors";
 import type { Services } from "@/services";
 import type { RequestContext } from "./context";
 import { routePatternOf } from "./route-pattern";
+import { sessionTokenOf } from "./session-token";
 
 export function membersOnly(
   services: Services,
@@ -11,7 +12,7 @@ export function membersOnly(
   return async (c, next) => {
     if (!routePatternOf(c)) return c.notFound();
 
-    const token = c.req.header("authorization")?.match(/^Bearer (\S+)$/i)?.[1];
+    const token = sessionTokenOf(c);
     const caller = token && (await findCaller(services, token));
     if (!caller) throw new Refusal(401, "signed_out", "Sign in to continue.");
 
