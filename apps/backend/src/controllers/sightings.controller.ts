@@ -1,5 +1,5 @@
-import { toHundredths } from "@copita/common/position";
 import type { Position } from "@copita/validators/position";
+import { toCell } from "@/nearby/circle";
 import type { Db } from "@/schema/tables";
 
 interface Sighting extends Partial<Position> {
@@ -15,14 +15,15 @@ export async function recordSighting(
   { userId, spiritId, sourceId, lat, lng }: Sighting,
   now: Date,
 ): Promise<void> {
-  if (lat === undefined || lng === undefined) return;
+  if (lat === undefined || lng === undefined)
+    return correctSpirit(db, { userId, spiritId, sourceId });
+  if (await hasLeft(db, userId)) return;
 
   const row = {
     userId,
     spiritId,
     sourceId,
-    lat: toHundredths(lat),
-    lng: toHundredths(lng),
+    ...toCell({ lat, lng }),
     createdAt: now,
   };
   await db
@@ -32,4 +33,32 @@ export async function recordSighting(
       conflict.columns(["userId", "sourceId"]).doUpdateSet(row),
     )
     .execute();
+}
+
+export async function erasePositions(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom("sightings").where("userId", "=", userId).execute();
+}
+
+/** A scan that had a position may be put right later without one. */
+async function correctSpirit(
+  db: Db,
+  { userId, spiritId, sourceId }: Sighting,
+): Promise<void> {
+  await db
+    .updateTable("sightings")
+    .set({ spiritId })
+    .where("userId", "=", userId)
+    .where("sourceId", "=", sourceId)
+    .execute();
+}
+
+/** The lock keeps a scan that was under way from outliving the account's deletion. */
+async function hasLeft(db: Db, userId: string): Promise<boolean> {
+  const { deletionRequestedAt } = await db
+    .selectFrom("users")
+    .select("deletionRequestedAt")
+    .where("id", "=", userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return deletionRequestedAt !== null;
 }

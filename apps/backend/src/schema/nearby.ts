@@ -10,4 +10,6 @@ export interface NearbyTables {
     lng: number;
     createdAt: Instant;
   };
+  /** Written by a trigger alone. */
+  sightingChanges: { id: number; lat: number; lng: number; createdAt: Instant };
 }
