@@ -16,6 +16,7 @@ export const browserFiles: Files = {
   },
 
   keep: async (file) => file,
+  findKept: (kept) => kept,
   discard: () => {},
   discardAll: () => {},
 };

@@ -36,6 +36,7 @@ export function createMemoryFiles(): MemoryFiles {
     choose: async () => offered,
     share: async (file) => void shared.push(file),
     keep: async (file) => file,
+    findKept: (kept) => (contents.has(kept.uri) ? kept : null),
     discard: ({ uri }) => void contents.delete(uri),
     discardAll: () => contents.clear(),
   };

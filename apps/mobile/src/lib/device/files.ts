@@ -25,12 +25,18 @@ export interface Files {
   share(file: { name: string; type: string; text: string }): Promise<void>;
   /** Copies a file out of the cache, which the system may empty at any time. */
   keep(file: LocalFile): Promise<LocalFile>;
+  /** A kept file at its present address, or null if it is gone. iOS moves an app's folders on update. */
+  findKept(kept: LocalFile): LocalFile | null;
   discard(kept: LocalFile): void;
   discardAll(): void;
 }
 
 function keptFolder(): Directory {
   return new Directory(Paths.document, "kept");
+}
+
+function keptFile({ uri }: LocalFile): File {
+  return new File(keptFolder(), Paths.basename(uri));
 }
 
 function sharedFolder(): Directory {
@@ -72,7 +78,12 @@ export const phoneFiles: Files = {
     return { ...file, uri: copy.uri };
   },
 
-  discard: ({ uri }) => deleteIfThere(new File(uri)),
+  findKept(kept) {
+    const { exists, uri } = keptFile(kept);
+    return exists ? { ...kept, uri } : null;
+  },
+
+  discard: (kept) => deleteIfThere(keptFile(kept)),
 
   discardAll: () => [keptFolder(), sharedFolder()].forEach(deleteIfThere),
 };
