@@ -1,0 +1,1 @@
+export { SpiritScreen as default } from "@/components/spirit/SpiritScreen";

@@ -1,0 +1,1 @@
+export { SpiritReviewsScreen as default } from "@/components/review/SpiritReviewsScreen";

@@ -1,0 +1,97 @@
+import { capitalise } from "@copita/common/wording";
+import { NOTE_KINDS } from "@copita/validators/review";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { Tappable } from "@/components/Tappable";
+import { Caption, Text } from "@/components/Text";
+import { listAromas } from "@/lib/aroma-words";
+import type { ReviewContent } from "@/store/reviews/content";
+import { layout, SPACE, TOUCH_TARGET } from "@/styles/layout";
+import { ReviewPhoto } from "./ReviewPhoto";
+import { Stars } from "./Stars";
+
+const AROMAS_NAMED = 3;
+
+export interface ReviewEntryProps {
+  picture: ReactNode;
+  /** The author under a spirit, and the spirit under an author. */
+  title: string;
+  caption: string;
+  content: ReviewContent;
+  action: ReactNode;
+  onPressTitle?: () => void;
+}
+
+export function ReviewEntry({
+  picture,
+  title,
+  caption,
+  content,
+  action,
+  onPressTitle,
+}: ReviewEntryProps): ReactElement {
+  const { colors } = useTheme();
+  const heading = (
+    <View style={[layout.row, styles.heading]}>
+      {picture}
+      <View style={layout.fill}>
+        <Text variant="titleMedium">{title}</Text>
+        <Caption>{caption}</Caption>
+      </View>
+    </View>
+  );
+
+  return (
+    <View
+      style={[
+        styles.entry,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
+    >
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          {onPressTitle ? (
+            <Tappable onPress={() => onPressTitle()}>{heading}</Tappable>
+          ) : (
+            heading
+          )}
+        </View>
+        {action}
+      </View>
+      <Verdict content={content} />
+    </View>
+  );
+}
+
+function Verdict({ content }: { content: ReviewContent }): ReactElement {
+  const aromas = listAromas(content.aroma).slice(0, AROMAS_NAMED);
+
+  return (
+    <>
+      <View style={layout.wrappingRow}>
+        <Stars rating={content.rating} />
+        {aromas.length > 0 && (
+          <Caption style={layout.shrink}>{aromas.join(" · ")}</Caption>
+        )}
+      </View>
+      {NOTE_KINDS.filter((kind) => content[kind]).map((kind) => (
+        <Text key={kind}>
+          <Text variant="titleMedium">{capitalise(kind)}: </Text>
+          {content[kind]}
+        </Text>
+      ))}
+      <ReviewPhoto photo={content.photo} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: {
+    gap: SPACE.sm,
+    padding: SPACE.edge,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+  },
+  heading: { gap: SPACE.md, minHeight: TOUCH_TARGET },
+});

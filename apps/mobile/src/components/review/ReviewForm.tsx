@@ -1,0 +1,117 @@
+import { LXR_REWARDS } from "@copita/common/lxr";
+import { capitalise, formatCount } from "@copita/common/wording";
+import {
+  MAX_NOTE_LENGTH,
+  NOTE_KINDS,
+  tastingSchema,
+} from "@copita/validators/review";
+import type { SpiritSummary } from "@copita/validators/spirit";
+import type { AnyFieldMeta } from "@tanstack/react-form";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useStore } from "react-redux";
+import { z } from "zod";
+import { Card } from "@/components/Card";
+import { SubmitButton } from "@/components/form/SubmitButton";
+import { useTaskForm } from "@/components/form/use-task-form";
+import { Page } from "@/components/Page";
+import { Caption } from "@/components/Text";
+import { useDraftSaving } from "@/hooks/reviews/use-draft-saving";
+import { useAppDispatch } from "@/store/hooks";
+import { BLANK_CONTENT, type ReviewContent } from "@/store/reviews/content";
+import { selectLatestWriting } from "@/store/reviews/selectors";
+import { postReview } from "@/store/reviews/thunks";
+import type { RootState } from "@/store/root-reducer";
+import { PhotoInput } from "./PhotoInput";
+import { RatingInput } from "./RatingInput";
+import { RemovalButtons } from "./RemovalButtons";
+
+const schema = tastingSchema.extend({
+  photo: z.custom<ReviewContent["photo"]>(),
+});
+
+const PROMPTS = {
+  nose: "What do you smell?",
+  palate: "How does it taste and feel?",
+  finish: "What lingers?",
+};
+
+export function ReviewForm({
+  spirit,
+}: {
+  spirit: SpiritSummary;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  // Read once: from here on the form feeds the draft, and not the other way round.
+  const [initialValues] = useState(
+    () =>
+      selectLatestWriting(store.getState(), spirit.id)?.content ??
+      BLANK_CONTENT,
+  );
+
+  const { form, submission } = useTaskForm({
+    schema,
+    initialValues,
+    async onSubmit(content) {
+      await dispatch(postReview(spirit, content));
+      router.back();
+    },
+  });
+  useDraftSaving(spirit, form);
+
+  return (
+    <Page>
+      <Card title={spirit.name}>
+        <form.AppField name="rating">{() => <RatingInput />}</form.AppField>
+      </Card>
+      <Card title="Tasting notes" aside={<Caption>Optional</Caption>}>
+        {NOTE_KINDS.map((kind) => (
+          <form.AppField key={kind} name={kind}>
+            {(field) => (
+              <field.TextInput
+                multiline
+                label={capitalise(kind)}
+                placeholder={PROMPTS[kind]}
+                hint={`${formatCount(field.state.value.length)} of ${formatCount(MAX_NOTE_LENGTH)}`}
+              />
+            )}
+          </form.AppField>
+        ))}
+        <form.AppField name="photo">{() => <PhotoInput />}</form.AppField>
+      </Card>
+      <Card
+        title="Aromas"
+        aside={<Caption>Optional · {LXR_REWARDS.aromaProfile} LXR</Caption>}
+      >
+        <form.AppField name="aroma">
+          {(field) => <field.AromaInput />}
+        </form.AppField>
+      </Card>
+      {/* A field's own error may be a screen away from the button, so it is repeated here. */}
+      <form.Subscribe selector={({ fieldMeta }) => firstProblemIn(fieldMeta)}>
+        {(problem) => (
+          <SubmitButton
+            label="Post"
+            submission={{
+              ...submission,
+              failure: problem ?? submission.failure,
+            }}
+          />
+        )}
+      </form.Subscribe>
+      <RemovalButtons spirit={spirit} />
+    </Page>
+  );
+}
+
+function firstProblemIn(
+  fields: Record<string, AnyFieldMeta | undefined>,
+): string | undefined {
+  const problems = Object.entries(fields).flatMap(
+    ([name, field]) =>
+      field?.errors.map(({ message }) => `${capitalise(name)}: ${message}`) ??
+      [],
+  );
+  return problems[0];
+}

@@ -1,0 +1,45 @@
+import type { SpiritSummary } from "@copita/validators/spirit";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { CellarActions } from "@/components/cellar/CellarActions";
+import { RoundAction } from "@/components/RoundAction";
+import { layout } from "@/styles/layout";
+
+interface SpiritActionsProps {
+  spirit: SpiritSummary;
+  /** The size that a barcode gave. */
+  bottleMl?: number;
+}
+
+export function SpiritActions({
+  spirit,
+  bottleMl,
+}: SpiritActionsProps): ReactElement {
+  return (
+    <View style={layout.wrappingRow}>
+      <CellarActions spirit={spirit} bottleMl={bottleMl} />
+      {spirit.status === "active" && (
+        <>
+          <RoundAction
+            icon="pencil-outline"
+            label="Review"
+            onPress={() => router.push(`/review/${spirit.id}`)}
+          />
+          <RoundAction
+            icon="gift-outline"
+            label="Gift"
+            accessibleName="Give as gift"
+            onPress={() => router.push(`/gift?spiritId=${spirit.id}`)}
+          />
+        </>
+      )}
+      <RoundAction
+        icon="glass-cocktail"
+        label="Cocktails"
+        accessibleName="See cocktails"
+        onPress={() => router.push(`/spirit/${spirit.id}/cocktails`)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { capitalise } from "@copita/common/wording";
+import { type Aroma, AROMA_FAMILIES } from "@copita/validators/aroma";
+
+/** "Smoky 4.5", "Peaty 4" and so on, strongest first, without the families at 0. */
+export function listAromas(aroma: Aroma): string[] {
+  return AROMA_FAMILIES.map((family) => ({
+    family,
+    intensity: Math.round((aroma[family] ?? 0) * 10) / 10,
+  }))
+    .filter(({ intensity }) => intensity > 0)
+    .sort((left, right) => right.intensity - left.intensity)
+    .map(({ family, intensity }) => `${capitalise(family)} ${intensity}`);
+}
