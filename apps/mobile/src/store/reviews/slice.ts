@@ -1,10 +1,11 @@
 import type { List } from "@copita/validators/page";
-import { type OwnReview, ownReviewSchema } from "@copita/validators/review";
+import type { OwnReview } from "@copita/validators/review";
 import type { SpiritSummary } from "@copita/validators/spirit";
 import {
   createAction,
   createSlice,
   isAnyOf,
+  original,
   type PayloadAction,
   type UnknownAction,
 } from "@reduxjs/toolkit";
@@ -53,7 +54,7 @@ export const reviewsSlice = createSlice({
   reducers: {
     ownReviewsLoaded(state, { payload }: PayloadAction<List<OwnReview>>) {
       state.confirmed = copyWithStructuralSharing(
-        state.confirmed,
+        original(state)?.confirmed,
         payload.items,
       );
     },
@@ -78,7 +79,8 @@ export const reviewsSlice = createSlice({
         state.confirmed = confirmedExcept(state, write.change.payload.spiritId);
 
       if (reviewPosted.match(write.change)) {
-        const review = ownReviewSchema.parse(reply);
+        // The queue cannot know what answers each feature's writes.
+        const review = reply as OwnReview;
         state.confirmed = [review, ...confirmedExcept(state, review.spiritId)];
       }
     });
