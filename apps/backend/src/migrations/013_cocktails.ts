@@ -6,6 +6,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id text PRIMARY KEY,
       name text NOT NULL,
       glass text NOT NULL,
+      tint text NOT NULL,
+      garnish text,
       steps text NOT NULL,
       ingredients jsonb NOT NULL
     );
