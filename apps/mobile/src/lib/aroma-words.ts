@@ -11,3 +11,8 @@ export function listAromas(aroma: Aroma): string[] {
     .sort((left, right) => right.intensity - left.intensity)
     .map(({ family, intensity }) => `${capitalise(family)} ${intensity}`);
 }
+
+/** The three strongest families on one line. Empty if there are none. */
+export function summariseAroma(aroma: Aroma): string {
+  return listAromas(aroma).slice(0, 3).join(" · ");
+}

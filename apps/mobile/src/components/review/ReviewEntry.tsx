@@ -5,13 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { Tappable } from "@/components/Tappable";
 import { Caption, Text } from "@/components/Text";
-import { listAromas } from "@/lib/aroma-words";
+import { summariseAroma } from "@/lib/aroma-words";
 import type { ReviewContent } from "@/store/reviews/content";
 import { layout, SPACE, TOUCH_TARGET } from "@/styles/layout";
 import { ReviewPhoto } from "./ReviewPhoto";
 import { Stars } from "./Stars";
-
-const AROMAS_NAMED = 3;
 
 export interface ReviewEntryProps {
   picture: ReactNode;
@@ -65,15 +63,11 @@ export function ReviewEntry({
 }
 
 function Verdict({ content }: { content: ReviewContent }): ReactElement {
-  const aromas = listAromas(content.aroma).slice(0, AROMAS_NAMED);
-
   return (
     <>
       <View style={layout.wrappingRow}>
         <Stars rating={content.rating} />
-        {aromas.length > 0 && (
-          <Caption style={layout.shrink}>{aromas.join(" · ")}</Caption>
-        )}
+        <Caption style={layout.shrink}>{summariseAroma(content.aroma)}</Caption>
       </View>
       {NOTE_KINDS.filter((kind) => content[kind]).map((kind) => (
         <Text key={kind}>

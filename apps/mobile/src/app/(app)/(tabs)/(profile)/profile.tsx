@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { TabScreen } from "@/components/Screen";
-
-export default function Profile(): ReactElement {
-  return <TabScreen title="Profile">{null}</TabScreen>;
-}
+export { ProfileScreen as default } from "@/components/profile/ProfileScreen";

@@ -1,0 +1,1 @@
+export { LxrScreen as default } from "@/components/profile/LxrScreen";

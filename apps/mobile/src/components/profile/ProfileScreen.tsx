@@ -1,0 +1,91 @@
+import { isOwned } from "@copita/common/bottle";
+import { formatCount } from "@copita/common/wording";
+import type { User } from "@copita/validators/user";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { CardFrame } from "@/components/Card";
+import { FigureTiles } from "@/components/FigureTiles";
+import { IconButton } from "@/components/IconButton";
+import { MemberHeading } from "@/components/member/MemberHeading";
+import { MenuRow } from "@/components/MenuRow";
+import { Page } from "@/components/Page";
+import { TabScreen } from "@/components/Screen";
+import { summariseAroma } from "@/lib/aroma-words";
+import { selectUser } from "@/store/account/slice";
+import { refreshUser } from "@/store/account/thunks";
+import { selectCellarItems } from "@/store/cellar/selectors";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectMyReviews } from "@/store/reviews/selectors";
+import { BadgesCard } from "./BadgesCard";
+import { LevelCard } from "./LevelCard";
+
+export function ProfileScreen(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const user = useAppSelector(selectUser);
+  if (!user) return null;
+
+  return (
+    <TabScreen
+      title="Profile"
+      actions={
+        <IconButton
+          icon="cog-outline"
+          label="Settings"
+          isTonal
+          onPress={() => router.push("/settings")}
+        />
+      }
+    >
+      <Page onRefresh={() => dispatch(refreshUser())}>
+        <MemberHeading member={user} />
+        <LevelCard user={user} />
+        <Totals user={user} />
+        <Menu user={user} />
+        <BadgesCard user={user} />
+      </Page>
+    </TabScreen>
+  );
+}
+
+function Totals({ user }: { user: User }): ReactElement {
+  const reviews = useAppSelector(selectMyReviews);
+  const bottles = useAppSelector(selectCellarItems).filter(isOwned);
+
+  return (
+    <FigureTiles
+      figures={[
+        { label: "Reviews", value: formatCount(reviews.length) },
+        { label: "Bottles", value: formatCount(bottles.length) },
+        { label: "Badges", value: formatCount(user.badges.length) },
+      ]}
+    />
+  );
+}
+
+function Menu({ user }: { user: User }): ReactElement {
+  return (
+    <CardFrame>
+      <MenuRow
+        icon="pencil-outline"
+        label="My reviews"
+        onPress={() => router.push("/my-reviews")}
+      />
+      <MenuRow
+        icon="tune-variant"
+        label="My taste"
+        detail={summariseAroma(user.taste) || "Not set yet"}
+        onPress={() => router.push("/taste")}
+      />
+      <MenuRow
+        icon="line-scan"
+        label="Recent scans"
+        onPress={() => router.push("/recent-scans")}
+      />
+      <MenuRow
+        icon="lightbulb-outline"
+        label="My suggestions"
+        onPress={() => router.push("/suggestions")}
+      />
+    </CardFrame>
+  );
+}
