@@ -4,6 +4,7 @@ import { Linking } from "react-native";
 import { AccountDataRows } from "@/components/account/AccountDataRows";
 import { CardFrame } from "@/components/Card";
 import { MenuRow } from "@/components/MenuRow";
+import { CountNearbyRow } from "@/components/nearby/CountNearbyRow";
 import { Page } from "@/components/Page";
 import { Screen } from "@/components/Screen";
 import { SignOutRow } from "@/components/sync/SignOutRow";
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactElement | null {
               attempt(() => dispatch(changeUser({ shareTaste })))
             }
           />
+          <CountNearbyRow />
         </CardFrame>
 
         <Heading>On this phone</Heading>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import { ServerPhoto } from "@/components/ServerPhoto";
+import { useDevice } from "@/contexts/device";
 import type { ReviewContent } from "@/store/reviews/content";
 import { RADIUS } from "@/styles/layout";
 
@@ -10,6 +11,8 @@ export function ReviewPhoto({
   photo,
 }: Pick<ReviewContent, "photo">): ReactElement | null {
   const { colors } = useTheme();
+  const { files } = useDevice();
+  const file = photo.file && files.findKept(photo.file);
   const props = {
     accessible: true,
     accessibilityLabel: "The review's photo",
@@ -17,7 +20,7 @@ export function ReviewPhoto({
     style: [styles.photo, { backgroundColor: colors.surfaceVariant }],
   };
 
-  if (photo.file) return <Image source={{ uri: photo.file.uri }} {...props} />;
+  if (file) return <Image source={{ uri: file.uri }} {...props} />;
   if (photo.url) return <ServerPhoto url={photo.url} {...props} />;
   return null;
 }
