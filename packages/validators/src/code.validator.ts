@@ -51,6 +51,7 @@ export type MemberOffers = z.infer<typeof memberOffersSchema>;
 
 /** A code as moderators see it. */
 export const codeSchema = offerSchema.extend({
+  id: idSchema,
   tradeShowId: idSchema.nullable(),
   maxUses: z.int(),
   uses: z.int(),

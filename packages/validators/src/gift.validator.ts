@@ -54,7 +54,7 @@ export const giftSchema = z.object({
 });
 export type Gift = z.infer<typeof giftSchema>;
 
-const giftBoxSchema = z.enum(["waiting", "sent"]);
+export const giftBoxSchema = z.enum(["waiting", "sent"]);
 export type GiftBox = z.infer<typeof giftBoxSchema>;
 
 export const giftQuerySchema = z.object({
@@ -80,8 +80,7 @@ export const recipientSchema = memberNameSchema.extend({
 export type Recipient = z.infer<typeof recipientSchema>;
 
 /** A spirit that could be given to a recipient. */
-export const giftPickSchema = z.object({
-  spirit: spiritSummarySchema,
+export const giftPickSchema = spiritSummarySchema.extend({
   score: z
     .int()
     .nullish()

@@ -1,43 +1,18 @@
-import {
-  type Code,
-  codeTermsSchema,
-  type NewCode,
-  type NewTradeShow,
-} from "@copita/validators/code";
+import type { Code, NewCode, NewTradeShow } from "@copita/validators/code";
 import type { Page, PageQuery } from "@copita/validators/page";
-import { type SelectQueryBuilder, type SqlBool, sql } from "kysely";
-import { z } from "zod";
+import { type SelectQueryBuilder, sql } from "kysely";
 import { notFound, Refusal } from "@/errors";
 import type { Db, Tables, Trx } from "@/schema/tables";
 import type { Services } from "@/services";
-import { instantSchema } from "@copita/validators/fields";
 import { OFFER_COLUMNS } from "./codes.controller";
 import { recordDecision } from "./decisions.controller";
-import { readCursor, toPage } from "./paging";
+import { readNewestFirst } from "./newest-first";
 
-const cursorSchema = z.tuple([
-  instantSchema.pipe(z.coerce.date()),
-  codeTermsSchema.shape.code,
-]);
-
-export async function listCodes(
+export function listCodes(
   { db, now }: Services,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Code>> {
-  let query = selectCodes(db, now())
-    .orderBy("createdAt", "desc")
-    .orderBy("code", "desc")
-    .limit(limit + 1);
-
-  const last = readCursor(cursor, cursorSchema);
-  if (last)
-    query = query.where(
-      sql<SqlBool>`("createdAt", code) < (${sql.join(last)})`,
-    );
-  return toPage(await query.execute(), limit, ({ createdAt, code }) => [
-    createdAt,
-    code,
-  ]);
+  return readNewestFirst(selectCodes(db, now()), "codes", page);
 }
 
 export async function createCode(
@@ -55,11 +30,11 @@ export async function createCode(
 
   return db.transaction().execute(async (trx) => {
     const tradeShowId = tradeShow && (await findOrAddTradeShow(trx, tradeShow));
-    await trx
+    const { id } = await trx
       .insertInto("codes")
       .values({ ...terms, expiresAt, tradeShowId, createdAt: now() })
       .onConflict((conflict) => conflict.doNothing())
-      .returning("code")
+      .returning("id")
       .executeTakeFirstOrThrow(
         () =>
           new Refusal(
@@ -73,7 +48,7 @@ export async function createCode(
       { moderatorId, action: "code_created", subject: terms.code },
       now(),
     );
-    return readCode(trx, terms.code, now());
+    return readCode(trx, id, now());
   });
 }
 
@@ -81,23 +56,23 @@ export async function createCode(
 export function endCode(
   { db, now }: Services,
   moderatorId: string,
-  code: string,
+  id: string,
 ): Promise<Code> {
   return db.transaction().execute(async (trx) => {
     const ended = await trx
       .updateTable("codes")
       .set({ expiresAt: now() })
-      .where("code", "=", code)
+      .where("id", "=", id)
       .where("expiresAt", ">", now().toISOString())
       .returning("code")
       .executeTakeFirst();
     if (ended)
       await recordDecision(
         trx,
-        { moderatorId, action: "code_ended", subject: code },
+        { moderatorId, action: "code_ended", subject: ended.code },
         now(),
       );
-    return readCode(trx, code, now());
+    return readCode(trx, id, now());
   });
 }
 
@@ -108,13 +83,13 @@ function selectCodes(
   return db
     .selectFrom("codes")
     .select(OFFER_COLUMNS)
-    .select(["tradeShowId", "maxUses", "uses", "createdAt"])
+    .select(["id", "tradeShowId", "maxUses", "uses", "createdAt"])
     .select(sql<boolean>`"expiresAt" <= ${now}`.as("hasExpired"));
 }
 
-function readCode(db: Db, code: string, now: Date): Promise<Code> {
+function readCode(db: Db, id: string, now: Date): Promise<Code> {
   return selectCodes(db, now)
-    .where("code", "=", code)
+    .where("id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("code"));
 }
 

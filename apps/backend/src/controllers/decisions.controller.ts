@@ -4,7 +4,7 @@ interface Decision {
   moderatorId: string;
   /** Such as "code_ended". */
   action: string;
-  /** The id of what was decided on. */
+  /** What was decided on: its id, or a code itself. */
   subject: string;
 }
 

@@ -1,4 +1,3 @@
-import { idSchema, instantSchema } from "@copita/validators/fields";
 import type {
   Gift,
   GiftCount,
@@ -16,12 +15,9 @@ import {
   sql,
 } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
-import { z } from "zod";
 import type { Db, Tables } from "@/schema/tables";
-import { readCursor, toPage } from "./paging";
+import { readNewestFirst } from "./newest-first";
 import { spiritSummaryOf } from "./spirits.controller";
-
-const cursorSchema = z.tuple([instantSchema.pipe(z.coerce.date()), idSchema]);
 
 const eb = expressionBuilder<Tables, "gifts">();
 
@@ -39,27 +35,17 @@ const NESTED_FIELDS = [
 ] as const;
 
 export function readGift(db: Db, giftId: string): Promise<Gift> {
-  return newestFirst(db).where("id", "=", giftId).executeTakeFirstOrThrow();
+  return selectGifts(db).where("id", "=", giftId).executeTakeFirstOrThrow();
 }
 
-export async function listGifts(
+export function listGifts(
   db: Db,
   userId: string,
-  { box, limit, cursor }: GiftQuery,
+  { box, ...page }: GiftQuery,
 ): Promise<Page<Gift>> {
-  let query = newestFirst(db)
-    .where(
-      box === "sent" ? eb("fromUserId", "=", userId) : isWaitingFor(userId),
-    )
-    .limit(limit + 1);
-
-  const last = readCursor(cursor, cursorSchema);
-  if (last)
-    query = query.where(sql<SqlBool>`("createdAt", id) < (${sql.join(last)})`);
-  return toPage(await query.execute(), limit, ({ createdAt, id }) => [
-    createdAt,
-    id,
-  ]);
+  const isInBox =
+    box === "sent" ? eb("fromUserId", "=", userId) : isWaitingFor(userId);
+  return readNewestFirst(selectGifts(db).where(isInBox), "gifts", page);
 }
 
 export function countWaitingGifts(db: Db, userId: string): Promise<GiftCount> {
@@ -75,9 +61,10 @@ export async function listReceivedGifts(
   db: Db,
   userId: string,
 ): Promise<List<GiftsByGiver>> {
-  const gifts = await newestFirst(db)
+  const gifts = await selectGifts(db)
     .where("toUserId", "=", userId)
     .where("state", "=", "accepted")
+    .orderBy("createdAt", "desc")
     .execute();
 
   const groups = new Map<string | undefined, GiftsByGiver>();
@@ -90,13 +77,8 @@ export async function listReceivedGifts(
   return { items: [...groups.values()] };
 }
 
-function newestFirst(db: Db): SelectQueryBuilder<Tables, "gifts", Gift> {
-  return db
-    .selectFrom("gifts")
-    .selectAll()
-    .select(NESTED_FIELDS)
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc");
+function selectGifts(db: Db): SelectQueryBuilder<Tables, "gifts", Gift> {
+  return db.selectFrom("gifts").selectAll().select(NESTED_FIELDS);
 }
 
 function isWaitingFor(userId: string): Expression<SqlBool> {

@@ -23,12 +23,14 @@ function alertFor({ state, giver, recipient }: Gift): PushAlert | null {
     return {
       title: `${giver.displayName} sent you a gift`,
       body: "Open your Gift inbox to see it.",
+      box: "waiting",
     };
   }
   if (state === "accepted" && recipient) {
     return {
       title: `${recipient.displayName} accepted your gift`,
       body: "It is now in their collection.",
+      box: "sent",
     };
   }
   return null;

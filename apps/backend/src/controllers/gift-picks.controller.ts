@@ -88,6 +88,6 @@ export async function scoreCellar(
 
 function toPick(spirit: SpiritSummary, taste: Aroma | null): GiftPick {
   return taste
-    ? { spirit, score: compatibilityScore(taste, spirit) }
-    : { spirit };
+    ? { ...spirit, score: compatibilityScore(taste, spirit) }
+    : spirit;
 }

@@ -11,7 +11,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE UNIQUE INDEX ON "tradeShows" (lower(name), lower(city), "startDate");
 
     CREATE TABLE codes (
-      code text PRIMARY KEY CHECK (code = upper(code)),
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      code text NOT NULL UNIQUE CHECK (code = upper(code)),
       kind text NOT NULL CHECK (kind IN ('promo', 'referral', 'tradeshow')),
       offer text NOT NULL,
       "tradeShowId" uuid REFERENCES "tradeShows",
@@ -21,11 +22,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "createdAt" timestamptz(3) NOT NULL DEFAULT now(),
       CHECK ((kind = 'tradeshow') = ("tradeShowId" IS NOT NULL))
     );
-    CREATE INDEX ON codes ("createdAt", code);
+    CREATE INDEX ON codes ("createdAt", id);
 
     CREATE TABLE redemptions (
       "userId" uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-      code text NOT NULL REFERENCES codes,
+      code text NOT NULL REFERENCES codes (code),
       "redeemedAt" timestamptz(3) NOT NULL DEFAULT now(),
       PRIMARY KEY ("userId", code)
     );

@@ -5,6 +5,7 @@ import {
   offerSchema,
   typedCodeSchema,
 } from "@copita/validators/code";
+import { idParamsSchema } from "@copita/validators/fields";
 import { pageOf, pageQuerySchema } from "@copita/validators/page";
 import { createRoute } from "@hono/zod-openapi";
 import {
@@ -50,9 +51,9 @@ const create = createRoute({
 
 const end = createRoute({
   method: "post",
-  path: "/moderation/codes/{code}/end",
+  path: "/moderation/codes/{id}/end",
   summary: "End a code early",
-  request: { params: typedCodeSchema },
+  request: { params: idParamsSchema },
   responses: answers(codeSchema),
 });
 
@@ -87,7 +88,7 @@ export function codesRoutes(services: Services): Router {
 
   router.openapi(end, async (c) =>
     c.json(
-      await endCode(services, c.get("caller").id, c.req.valid("param").code),
+      await endCode(services, c.get("caller").id, c.req.valid("param").id),
       200,
     ),
   );

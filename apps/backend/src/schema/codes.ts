@@ -10,6 +10,7 @@ export interface CodeTables {
     startDate: string;
   };
   codes: {
+    id: Generated<string>;
     code: string;
     kind: CodeKind;
     offer: string;

@@ -42,7 +42,10 @@ describe("Ideas", () => {
     await recipient.patch("/me", { taste });
 
     const top = bestKnownFirst
-      .map((spirit) => ({ spirit, score: compatibilityScore(taste, spirit) }))
+      .map((spirit) => ({
+        ...spirit,
+        score: compatibilityScore(taste, spirit),
+      }))
       .filter(({ score }) => score !== null)
       .sort((left, right) => right.score - left.score)
       .slice(0, 20);
@@ -63,9 +66,7 @@ describe("Ideas", () => {
       list: "wishlist",
     });
 
-    expect((await ask("/ideas")).matches).toEqual([
-      { spirit: wished, score: 100 },
-    ]);
+    expect((await ask("/ideas")).matches).toEqual([{ ...wished, score: 100 }]);
   });
 
   test("are followed by popular bottles of a suitable style while few have a score", async ({
@@ -93,7 +94,7 @@ describe("with sharing on", () => {
     await addSpirit(api);
 
     expect((await ask("/spirits?q=kiln")).items).toEqual([
-      { spirit, score: 100 },
+      { ...spirit, score: 100 },
     ]);
   });
 
@@ -133,8 +134,8 @@ test("with sharing off, the server sends no score and no idea", async ({
   expect((await ask("")).sharesTaste).toBe(false);
   expect(await ask("/ideas")).toEqual({ matches: [], popular: [] });
   expect(await ask("/cellar-scores")).toEqual({});
-  expect((await ask("/spirits?q=kiln")).items).toEqual([{ spirit }]);
-  expect(await ask(`/spirits/${spirit.id}`)).toEqual({ spirit });
+  expect((await ask("/spirits?q=kiln")).items).toEqual([spirit]);
+  expect(await ask(`/spirits/${spirit.id}`)).toEqual(spirit);
 });
 
 test("another member's pending spirit cannot be picked", async ({
