@@ -1,3 +1,5 @@
+import { useWaitingGiftCountQuery } from "@/lib/api/gifts";
+
 export function useWaitingGiftCount(): number {
-  return 0;
+  return useWaitingGiftCountQuery().data?.count ?? 0;
 }

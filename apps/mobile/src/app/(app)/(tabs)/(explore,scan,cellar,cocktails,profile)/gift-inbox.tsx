@@ -1,0 +1,1 @@
+export { GiftInboxScreen as default } from "@/components/gift/GiftInboxScreen";
