@@ -16,7 +16,7 @@ export const FONTS = {
 } as const;
 
 type TypeScale = MD3Theme["fonts"];
-export type TextVariant = Exclude<keyof TypeScale, "default">;
+export type TextVariant = Exclude<`${keyof TypeScale}`, "default">;
 
 // Each file holds one weight. Asking Android for a bolder one makes it fall back to the system font.
 function face(

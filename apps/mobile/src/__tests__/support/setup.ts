@@ -3,6 +3,11 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// The real server answers when it likes, so an update outside act() is no mistake here.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
 );

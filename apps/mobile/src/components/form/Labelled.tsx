@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  StyleSheet,
+  type TextStyle,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { useTheme } from "react-native-paper";
 import { Caption, Text } from "@/components/Text";
 import { RADIUS, SPACE } from "@/styles/layout";
@@ -38,7 +44,7 @@ export function Labelled({
 export function useInputBox(
   problem: string | undefined,
   isFocused = false,
-): StyleProp<ViewStyle> {
+): StyleProp<ViewStyle & TextStyle> {
   const { colors } = useTheme();
   const restingBorder = isFocused ? colors.primary : colors.outline;
   return [

@@ -70,10 +70,11 @@ export function useTaskForm<Typed, Parsed>({
   const [failure, setFailure] = useState<string>();
   const [sentValues, setSentValues] = useState<Typed>();
 
+  const onDynamic: StandardSchemaV1<Typed, unknown> = schema;
   const form: SchemaForm<Typed> = useAppForm({
     defaultValues: initialValues,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
+    validators: { onDynamic },
     onSubmit: async ({ value }) => {
       setFailure(undefined);
       setSentValues(value);
