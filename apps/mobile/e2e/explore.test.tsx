@@ -1,7 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { openApp, tap, type } from "@/__tests__/support/app";
 import { createPhone } from "@/__tests__/support/phone";
 import { setUpServer } from "@/__tests__/support/server";
+import { RowList } from "@/components/RowList";
+import { selectCellarItems } from "@/store/cellar/selectors";
 
 const server = setUpServer();
 
@@ -112,4 +114,37 @@ test("a server that cannot be reached is named, with a way to try again", async 
   await openApp(server, { member: await server.addMember(), phone });
 
   expect(await screen.findByText("Try again")).toBeOnTheScreen();
+});
+
+test("reaching the end of the list reads the next page", async () => {
+  for (let number = 1; number <= 25; number++)
+    await server.fixture("addSpirit", { name: `Batch ${number}` });
+  await openApp(server, { member: await server.addMember() });
+
+  await fireEventAsync(await screen.findByText("Batch 1"), "endReached");
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(RowList).props.data).toHaveLength(25),
+  );
+});
+
+test("offline, search says so and finds the bottles on the phone", async () => {
+  const member = await server.addMember();
+  for (const fields of [WHISKY, TEQUILA]) {
+    const spirit = await server.fixture("addSpirit", fields);
+    await server.fixture("addCellarItem", {
+      userId: member.id,
+      spiritId: spirit.id,
+    });
+  }
+  const app = await openApp(server, { member });
+  await waitFor(() =>
+    expect(selectCellarItems(app.store.getState())).toHaveLength(2),
+  );
+
+  await app.setOnline(false);
+  await type("Search spirits", "anejo");
+
+  await expectListed(["Test Añejo"]);
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });

@@ -1,13 +1,15 @@
 import { formatCount } from "@copita/common/wording";
 import type { Category } from "@copita/validators/catalog";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/Chip";
 import type { Choice } from "@/components/ChoiceSheet";
 import { TYPE_CHOICES } from "@/components/spirit/type-choices";
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import { SPACE } from "@/styles/layout";
 
 const ALL: Choice = { value: "", label: "All" };
+const ROOM_BEFORE_CHOSEN = 120;
 
 interface CategoryChipsProps {
   /** The chips work without their counts while these load. */
@@ -21,21 +23,41 @@ export function CategoryChips({
   chosen,
   onChoose,
 }: CategoryChipsProps): ReactElement {
+  const strip = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<string, number>());
+  const animated = !useIsMotionReduced();
+
+  // The filters can choose a chip that is out of view.
+  useEffect(() => {
+    const x = Math.max(
+      0,
+      (offsets.current.get(chosen) ?? 0) - ROOM_BEFORE_CHOSEN,
+    );
+    strip.current?.scrollTo({ x, animated });
+  }, [chosen, animated]);
+
   return (
     <View role="radiogroup" aria-label="Category">
       <ScrollView
+        ref={strip}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
         {[ALL, ...TYPE_CHOICES].map((choice) => (
-          <Chip
+          <View
             key={choice.value}
-            label={categories ? withCount(choice, categories) : choice.label}
-            isChosen={choice.value === chosen}
-            onPress={() => onChoose(choice.value)}
-          />
+            onLayout={({ nativeEvent }) =>
+              offsets.current.set(choice.value, nativeEvent.layout.x)
+            }
+          >
+            <Chip
+              label={categories ? withCount(choice, categories) : choice.label}
+              isChosen={choice.value === chosen}
+              onPress={() => onChoose(choice.value)}
+            />
+          </View>
         ))}
       </ScrollView>
     </View>

@@ -93,15 +93,22 @@ export function SpiritResults({
         <MessageView
           icon="magnify"
           title="No spirits found"
-          message={
-            q
-              ? `Nothing matches “${q}”. Try fewer words.`
-              : "The catalog has nothing like that yet."
-          }
+          message={whyNothingIsFound(q, filters)}
         >
           {emptyAction?.(q)}
         </MessageView>
       }
     />
   );
+}
+
+function whyNothingIsFound(text: string, filters: SpiritFilters = {}): string {
+  const isFiltered = Object.values(filters).some(Boolean);
+  if (text === "")
+    return isFiltered
+      ? "Nothing passes these filters."
+      : "The catalog is empty.";
+  return isFiltered
+    ? `Nothing matches “${text}” with these filters.`
+    : `Nothing matches “${text}”. Try just the brand.`;
 }

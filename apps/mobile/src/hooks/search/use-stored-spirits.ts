@@ -1,8 +1,27 @@
+import { describeKind } from "@copita/common/styles";
 import type { SpiritSummary } from "@copita/validators/spirit";
+import { createSelector } from "@reduxjs/toolkit";
+import { useMemo } from "react";
 import { createFuzzySearch } from "@/lib/fuzzy-search";
+import { selectCellarItems } from "@/store/cellar/selectors";
+import { useAppSelector } from "@/store/hooks";
+import { selectViewedSpirits } from "@/store/viewed-spirits/slice";
 
-const search = createFuzzySearch<SpiritSummary>([], ({ name }) => name);
+const selectSearch = createSelector(
+  [selectViewedSpirits, selectCellarItems],
+  (viewed, cellar) => {
+    const spirits = [...viewed, ...cellar.map(({ spirit }) => spirit)];
+    const spiritsById = new Map(spirits.map((spirit) => [spirit.id, spirit]));
+    return createFuzzySearch([...spiritsById.values()], (spirit) =>
+      [spirit.name, describeKind(spirit), spirit.region, spirit.producer].join(
+        " ",
+      ),
+    );
+  },
+);
 
+/** The spirits that the member has viewed or keeps in their cellar, narrowed by `text`. */
 export function useStoredSpirits(text: string): SpiritSummary[] {
-  return search(text);
+  const search = useAppSelector(selectSearch);
+  return useMemo(() => search(text), [search, text]);
 }
