@@ -2,18 +2,14 @@ import type { Symbology } from "@copita/validators/scan";
 import { type ReactElement, useEffect, useImperativeHandle } from "react";
 import { StyleSheet, View } from "react-native";
 import { DrawnBottle } from "@/components/bottle/DrawnBottle";
-import type {
-  Camera,
-  CameraAccess,
-  Shutter,
-  ViewfinderProps,
-} from "@/lib/device/camera";
+import type { Access } from "@/lib/device/access";
+import type { Camera, Shutter, ViewfinderProps } from "@/lib/device/camera";
 import { layout } from "@/styles/layout";
 
 type BarcodeListener = NonNullable<ViewfinderProps["onBarcode"]>;
 
 export interface StandInCamera extends Camera {
-  access: CameraAccess;
+  access: Access;
   /** One frame with a barcode in view. */
   see(barcode: string, symbology?: Symbology): void;
 }
@@ -22,7 +18,7 @@ export interface StandInCamera extends Camera {
 export function createStandInCamera({
   access,
   takePicture,
-}: Shutter & { access: CameraAccess }): StandInCamera {
+}: Shutter & { access: Access }): StandInCamera {
   const listeners = new Set<BarcodeListener>();
 
   function Viewfinder({

@@ -95,22 +95,24 @@ export function FailureView({
   );
 }
 
-interface LoadedProps<Data> {
-  query: {
-    data?: Data;
-    error?: unknown;
-    isFetching: boolean;
-    refetch: () => unknown;
-  };
-  children: (data: Data) => ReactNode;
+interface QueryState {
+  data?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+interface LoadedProps<Query extends QueryState> {
+  query: Query;
+  children: (data: NonNullable<Query["data"]>) => ReactNode;
 }
 
 /** Shows a query's data as soon as there is any, and keeps it while a refresh runs or fails. */
-export function Loaded<Data>({
+export function Loaded<Query extends QueryState>({
   query,
   children,
-}: LoadedProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+}: LoadedProps<Query>): ReactNode {
+  if (query.data) return children(query.data);
   if (query.error && !query.isFetching)
     return <FailureView error={query.error} onRetry={query.refetch} />;
   return <LoadingView />;

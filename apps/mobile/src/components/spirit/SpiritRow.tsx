@@ -58,6 +58,8 @@ function openPage({ id }: SpiritSummary): void {
 function factsLine(spirit: SpiritSummary): string {
   const { type, region, country, abvPct } = spirit;
   const kind = type === "other" ? describeKind(spirit) : capitalise(type);
-  const place = region?.split(",")[0] ?? (country && countryName(country));
+  const district = region?.split(",")[0];
+  const place =
+    district && district !== kind ? district : country && countryName(country);
   return [kind, place, abvPct && `${abvPct}%`].filter(Boolean).join(" · ");
 }

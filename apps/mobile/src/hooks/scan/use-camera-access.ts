@@ -1,17 +1,17 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useDevice } from "@/contexts/device";
-import type { CameraAccess } from "@/lib/device/camera";
+import type { Access } from "@/lib/device/access";
 
 interface CameraPermission {
   /** Null until the system has answered. */
-  access: CameraAccess | null;
+  access: Access | null;
   ask(): Promise<void>;
 }
 
 export function useCameraAccess(): CameraPermission {
   const { camera } = useDevice();
-  const [access, setAccess] = useState<CameraAccess | null>(null);
+  const [access, setAccess] = useState<Access | null>(null);
 
   useEffect(() => {
     const check = (): void => void camera.checkAccess().then(setAccess);

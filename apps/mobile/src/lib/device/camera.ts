@@ -1,11 +1,9 @@
 import type { Symbology } from "@copita/validators/scan";
-import { Camera as ExpoCamera, type PermissionResponse } from "expo-camera";
+import { Camera as ExpoCamera } from "expo-camera";
 import type { ComponentType, Ref } from "react";
+import { type Access, toAccess } from "./access";
 import type { Picture } from "./photos";
 import { PhoneViewfinder } from "./PhoneViewfinder";
-
-/** "askable" includes a refusal that the system will still ask about again. */
-export type CameraAccess = "granted" | "askable" | "denied";
 
 export interface Shutter {
   takePicture(): Promise<Picture | null>;
@@ -19,14 +17,9 @@ export interface ViewfinderProps {
 }
 
 export interface Camera {
-  checkAccess(): Promise<CameraAccess>;
-  askForAccess(): Promise<CameraAccess>;
+  checkAccess(): Promise<Access>;
+  askForAccess(): Promise<Access>;
   Viewfinder: ComponentType<ViewfinderProps>;
-}
-
-function toAccess({ granted, canAskAgain }: PermissionResponse): CameraAccess {
-  if (granted) return "granted";
-  return canAskAgain ? "askable" : "denied";
 }
 
 export const phoneCamera: Camera = {

@@ -2,6 +2,7 @@ import { phoneCamera } from "./camera";
 import { createConnectivity } from "./connectivity";
 import { phoneFiles } from "./files";
 import { phoneLocator } from "./location";
+import { createPhoneNotifier } from "./notifier";
 import { phonePhotos } from "./photos";
 import { createPushGateway } from "./push";
 import type { DeviceServices } from "./services";
@@ -19,6 +20,6 @@ export function createPhoneServices(
     photos: phonePhotos,
     files: phoneFiles,
     location: phoneLocator,
-    push: createPushGateway(apiUrl),
+    push: createPushGateway(apiUrl, createPhoneNotifier()),
   };
 }
