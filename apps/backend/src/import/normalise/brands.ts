@@ -12,14 +12,16 @@ export interface Brand extends Pick<BrandGroup, "country" | "region" | "kind"> {
 const LONGEST_BRAND_WORDS = 6;
 /** Lists put these before a brand whether or not its label does. */
 const LEAD_INS = keySet(
-  list("the, tequila, mezcal, ron, rhum, rum, cognac, vodka, gin"),
+  list(
+    "the, tequila, mezcal, ron, rhum, rum, cognac, armagnac, calvados, grappa, pisco, amaro, vodka, gin",
+  ),
 );
 
 const BRANDS_BY_SPELLING = new Map(
   BRAND_GROUPS.flatMap(brandsIn).flatMap((brand) => {
     const aliases = list(BRAND_ALIASES[brand.word.text] ?? "").map(keyOf);
     return [brand.word.key, ...aliases].map(
-      (spelling) => [spelling, brand] as const,
+      (spelling) => [withoutFinalS(spelling), brand] as const,
     );
   }),
 );
@@ -34,7 +36,9 @@ export function findBrand(words: Word[]): {
   if (found || !first || !LEAD_INS.has(first.key))
     return found ?? { brand: null, words };
   return (
-    leadingBrand(first.key === "the" ? rest : [...rest, first]) ?? {
+    leadingBrand(
+      ["the", "ron", "rhum"].includes(first.key) ? rest : [...rest, first],
+    ) ?? {
       brand: null,
       words,
     }
@@ -49,12 +53,11 @@ function leadingBrand(words: Word[]): { brand: Brand; words: Word[] } | null {
   ) {
     const spelling = words
       .slice(0, length)
-      .map(({ key }) => key)
+      .map(({ text }) => keyOf(text.replace(/^(&|and)$/i, "")))
       .join("");
-    const brand =
-      BRANDS_BY_SPELLING.get(spelling) ??
-      BRANDS_BY_SPELLING.get(spelling.replace(/s$/, ""));
-    if (brand) return { brand, words: [brand.word, ...words.slice(length)] };
+    const brand = BRANDS_BY_SPELLING.get(withoutFinalS(spelling));
+    if (brand && words[length - 1]?.key !== "and")
+      return { brand, words: [brand.word, ...words.slice(length)] };
   }
   return null;
 }
@@ -68,7 +71,7 @@ function brandsIn({
   const brand = (text: string, producer: string | null): Brand => ({
     ...shared,
     producer,
-    word: { text, key: keyOf(text.replace(/^The /, "")) },
+    word: { text, key: keyOf(text.replace(/^The | and /g, "")) },
   });
   return [
     ...list(houses).map((name) => brand(name, name)),
@@ -77,4 +80,9 @@ function brandsIn({
     ),
     ...list(others).map((name) => brand(name, null)),
   ];
+}
+
+/** Lists add and drop the "'s" of a brand freely. */
+function withoutFinalS(spelling: string): string {
+  return spelling.replace(/(?<=.{5})s+$/, "");
 }

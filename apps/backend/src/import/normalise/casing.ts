@@ -1,6 +1,6 @@
 import { capitalise } from "@copita/common/wording";
 import { POSSESSIVES, SMALL_WORDS, SPELLINGS } from "../tables/spellings";
-import { keyOf, keySet, type Word } from "./words";
+import { keyOf, keySet, toWord, type Word } from "./words";
 
 const byKey = (texts: string[]) =>
   new Map(texts.map((text) => [keyOf(text), text]));
@@ -14,9 +14,15 @@ const INITIALS = /^([b-df-hj-np-tv-xz]{2,4}|(\p{Letter}\.)+\p{Letter}?)$/iu;
 /** Gives each word the capitals and accents that a label would. */
 export function recase(words: Word[]): Word[] {
   return words.map((word, index) => {
-    const isLast = index === words.length - 1;
-    const isSmall = index > 0 && !isLast && SMALL.has(word.key);
-    const possessive = isLast ? undefined : KNOWN_POSSESSIVES.get(word.key);
+    const [previous, next] = [words[index - 1], words[index + 1]];
+    // "Bumbu The Original", but "Year of the Ox".
+    const isTitle = word.key === "the" && !SMALL.has(previous?.key ?? "");
+    const isSmall = previous && next && SMALL.has(word.key) && !isTitle;
+    const possessive =
+      next && !SMALL.has(next.key)
+        ? KNOWN_POSSESSIVES.get(word.key)
+        : undefined;
+    if (word.key === "no" && /^\d/.test(next?.key ?? "")) return toWord("No.");
     const text = isSmall
       ? word.text.toLowerCase()
       : (possessive ?? spell(word));

@@ -7,6 +7,7 @@ import {
   PACK_SHELVES,
   PACK_WORDS,
   PRIVATE_BARREL_WORDS,
+  RANGE_WORDS,
 } from "../tables/exclusions";
 import { hasPhrase, phraseSet } from "./phrases";
 import type { Word } from "./words";
@@ -17,10 +18,11 @@ export type DropReason =
   | "gift pack or multipack"
   | "private barrel"
   | "names only a brand or range"
-  | "name is missing or cut short";
+  | "name cannot be read";
 
 const PACKS = phraseSet(PACK_WORDS);
 const PRIVATE_BARRELS = phraseSet(PRIVATE_BARREL_WORDS);
+const RANGES = phraseSet(RANGE_WORDS);
 const MIXED_DRINKS = phraseSet(MIXED_DRINK_WORDS);
 const COCKTAILS = phraseSet(COCKTAIL_WORDS);
 const OTHER_DRINKS = phraseSet(OTHER_DRINK_WORDS);
@@ -40,12 +42,14 @@ export function reasonToDrop(
   name: Word[],
   shelf: Word[],
 ): DropReason | null {
-  if (row.isOtherDrink) return "not a spirit";
   if (isMixedDrink(row, name, shelf)) return "ready-mixed drink";
   if (isPack(row, name, shelf)) return "gift pack or multipack";
-  if (hasPhrase(name, PRIVATE_BARRELS)) return "private barrel";
+  if (row.isPrivateBarrel || hasPhrase(name, PRIVATE_BARRELS))
+    return "private barrel";
   if (isWeak(row) && hasPhrase(name, OTHER_DRINKS)) return "not a spirit";
-  return name.length === 0 ? "name is missing or cut short" : null;
+  if (hasPhrase(name, RANGES) && !row.bottleMl)
+    return "names only a brand or range";
+  return name.length === 0 ? "name cannot be read" : null;
 }
 
 function isMixedDrink(row: ListRow, name: Word[], shelf: Word[]): boolean {

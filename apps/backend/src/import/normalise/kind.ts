@@ -8,6 +8,9 @@ import { keySet, type Word } from "./words";
 
 const UNKNOWN_KIND: Kind = { type: "other" };
 
+const LIQUEUR: Kind = { type: "other", style: "liqueur" };
+const STRONGEST_CREAM_ABV = 22;
+
 const toKeys = ([kind, words]: [Kind, string]) => ({
   kind,
   keys: keySet(list(words)),
@@ -53,11 +56,7 @@ export function isSpecific(kind: Kind): boolean {
 
 export function kindOfShelf(shelf: Word[]): Kind | undefined {
   const known = SHELVED.find(({ names }) => hasPhrase(shelf, names));
-  return (
-    known?.kind ??
-    kindsIn(joinTerms(shelf), NAMED)[0] ??
-    kindsIn(shelf, HINTED)[0]
-  );
+  return known?.kind ?? kindsIn(joinTerms(shelf), NAMED)[0];
 }
 
 export function kindOfFacts({
@@ -68,25 +67,44 @@ export function kindOfFacts({
     ({ kind }) => kind.type === type && kind.style === style,
   );
   if (known) return known.kind;
-  return type === "other" && style ? { type, style: "liqueur" } : { type };
+  return type === "other" && style ? LIQUEUR : { type };
+}
+
+interface Clues {
+  shelved: Kind | undefined;
+  branded: Kind | undefined;
+  abvPct: number | null;
 }
 
 /** A name is believed before a shelf or a brand, which can still narrow it within its family. */
 export function classify(
   words: Word[],
-  shelfKind: Kind | undefined,
-  brandKind: Kind | undefined,
+  { shelved, branded, abvPct }: Clues,
 ): { kind: Kind; isKindNamed: boolean } {
+  const isCream =
+    (abvPct ?? 0) <= STRONGEST_CREAM_ABV &&
+    words.some(({ key }) => key === "cream");
+  if (isCream) return { kind: LIQUEUR, isKindNamed: true };
+
   const named = kindsIn(withoutCasks(words), NAMED);
-  const shelved =
-    shelfKind && nounOf(shelfKind) !== "other" ? shelfKind : undefined;
+  const shelf = shelved && nounOf(shelved) !== "other" ? shelved : undefined;
+  // A name can hold two kinds, as "Glenmorangie Cognac" or "Rye Vodka" does.
+  const agreed =
+    branded &&
+    shelf &&
+    familyOf(branded) === familyOf(shelf) &&
+    familyOf(shelf) === "whisky" &&
+    (abvPct ?? 0) >= 40
+      ? shelf
+      : undefined;
   const broad =
+    agreed ??
     named[0] ??
-    shelved ??
-    brandKind ??
+    shelf ??
+    branded ??
     kindsIn(words, HINTED)[0] ??
     UNKNOWN_KIND;
-  const narrow = [...named, brandKind, shelved].find(
+  const narrow = [...named, branded, shelf].find(
     (kind) => kind && isSpecific(kind) && familyOf(kind) === familyOf(broad),
   );
   return { kind: narrow ?? broad, isKindNamed: named.length > 0 };

@@ -22,9 +22,11 @@ export function listingsOf(spirit: KnownSpirit): Listing[] {
     return {
       key: name,
       source: "catalog",
+      file: "",
       code: spirit.id,
       words: joinNumbers(joinTerms(words)),
       isCut: false,
+      isGarbled: false,
       brand,
       kind: kindOfFacts(spirit),
       isKindNamed: true,

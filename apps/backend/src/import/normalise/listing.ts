@@ -10,10 +10,13 @@ export interface Listing {
   key: string;
   /** "catalog" is a starter bottle, or a spirit that a moderator approved. */
   source: Publisher | "catalog";
+  file: string;
   /** The publisher's number for the product, or the id of the catalog's spirit. */
   code: string;
   words: Word[];
   isCut: boolean;
+  /** A short form in the name could not be written out. */
+  isGarbled: boolean;
   brand: Brand | null;
   kind: Kind;
   /** The name gives the kind, which is surer than a shelf. */

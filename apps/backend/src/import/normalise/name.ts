@@ -1,8 +1,17 @@
 import { ABBREVIATIONS } from "../tables/abbreviations";
 import { list } from "../tables/list";
-import { BRACKETED_NOTES, PACKAGING } from "../tables/packaging";
+import {
+  BRACKETED_NOTES,
+  PACKAGING,
+  SPECIAL_WRAPPINGS,
+} from "../tables/packaging";
 import { TERMS } from "../tables/spellings";
-import { phraseBook, phraseSet, replacePhrases } from "./phrases";
+import {
+  indexOfPhrase,
+  phraseBook,
+  phraseSet,
+  replacePhrases,
+} from "./phrases";
 import { keyOf, keySet, toWord, toWords, type Word } from "./words";
 
 const EXPANSIONS = phraseBook(
@@ -15,6 +24,7 @@ const EXPANSIONS = phraseBook(
 );
 const WHOLE_TERMS = phraseBook(TERMS.map((term) => [term, [toWord(term)]]));
 const PACKAGING_PHRASES = phraseSet(PACKAGING);
+const WRAPPINGS = phraseSet(SPECIAL_WRAPPINGS);
 const NOTES = keySet(BRACKETED_NOTES);
 
 const BRACKETS = /\(([^)]*)\)?/g;
@@ -26,6 +36,8 @@ const NUMBER_SIGN = /(#|\bn[or°º]\.?) ?(?=\d)/gi;
 const NUMBER_THEN_UNIT = /(\d)(y|yo|yrs?|years?|pf|prf|proof|pks?|pack)\b/gi;
 const WORD_THEN_NUMBER = /(\p{Letter}{4,})(\d)/gu;
 const STOP_THEN_WORD = /\.(\p{Letter}{3,})/gu;
+/** "V S O P", "E H Taylor". */
+const SPACED_LETTERS = /(?<=^| )(?<!\d )([A-Z]\.? )+[A-Z]\.?(?= |$)/g;
 const SEPARATORS = /[,:;"“”*_~|!?–—[\]]|(?<=\w\w)\/|\/(?=\w\w)|\p{Control}/gu;
 
 /** Splits a listed name into words, with its abbreviations written out. */
@@ -43,14 +55,25 @@ export function readName(listed: string): Word[] {
     .replace(WORD_THEN_NUMBER, "$1 $2")
     .replace(STOP_THEN_WORD, ". $1")
     .replace(/[&+]/g, " $& ")
-    .replace(SEPARATORS, " ");
+    .replace(SEPARATORS, " ")
+    .replace(SPACED_LETTERS, (letters) =>
+      letters.replace(/\.? /g, ".").replace(/\.?$/, "."),
+    );
   return replacePhrases(toWords(text), EXPANSIONS);
 }
 
 export function withoutPackaging(words: Word[]): Word[] {
   // A first word is a brand's, as in Glass Vodka.
   const [first, ...rest] = words;
-  return first ? [first, ...replacePhrases(rest, PACKAGING_PHRASES)] : [];
+  if (!first) return [];
+  const wrapping = indexOfPhrase(rest, WRAPPINGS);
+  return [
+    first,
+    ...replacePhrases(
+      wrapping < 0 ? rest : rest.slice(0, wrapping),
+      PACKAGING_PHRASES,
+    ),
+  ];
 }
 
 export function joinTerms(words: Word[]): Word[] {

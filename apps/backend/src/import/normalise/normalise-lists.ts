@@ -7,67 +7,119 @@ import { recase } from "./casing";
 import { type DropReason, reasonToDrop } from "./exclusions";
 import { classify, kindOfShelf } from "./kind";
 import type { Listing } from "./listing";
+import { learnMarks } from "./marks";
 import { joinTerms, readName, withoutPackaging } from "./name";
 import { translateNotes } from "./notes";
-import { joinNumbers } from "./numbers";
+import { joinNumbers, withVintage } from "./numbers";
 import { readOrigin } from "./origin";
-import { completeCutName, repairWords } from "./repairs";
-import { learnVocabulary, type Vocabulary } from "./vocabulary";
-import { textOf, type Word } from "./words";
+import {
+  completeCutName,
+  correctTypos,
+  hasShortForm,
+  lengthenWords,
+} from "./repairs";
+import { believableAbv } from "./strength";
+import { styleOf } from "./style";
+import { learnVocabulary } from "./vocabulary";
+import type { Word } from "./words";
 
-interface KeptRow {
+interface Draft {
   publisher: Publisher;
+  file: string;
   row: ListRow;
-  name: Word[];
+  words: Word[];
+  isGarbled?: boolean;
   shelf: Word[];
 }
-
-const STRONGEST_ABV = 96;
 
 export function normaliseLists(lists: ProductList[]): {
   listings: Listing[];
   drops: DropReason[];
 } {
-  const kept: KeptRow[] = [];
-  const drops: DropReason[] = [];
-  for (const { publisher, rows } of lists) {
-    for (const row of rows) {
-      const name = readName(row.name);
-      const shelf = readName(row.category);
-      const reason = reasonToDrop(row, withoutPackaging(name), shelf);
-      if (reason) drops.push(reason);
-      else kept.push({ publisher, row, name: withoutPackaging(name), shelf });
+  const read = lists.flatMap((list) =>
+    list.rows.map((row) => draftOrDrop(list, row)),
+  );
+  const drafts = read.filter((outcome) => typeof outcome !== "string");
+  return {
+    listings: repairNames(drafts).map(toListing),
+    drops: read.filter((outcome) => typeof outcome === "string"),
+  };
+}
+
+function draftOrDrop(
+  { publisher, file }: ProductList,
+  row: ListRow,
+): Draft | DropReason {
+  if (row.isOtherDrink) return "not a spirit";
+  const name = withoutPackaging(readName(row.name));
+  const shelf = readName(row.category);
+  return (
+    reasonToDrop(row, name, shelf) ?? {
+      publisher,
+      file,
+      row,
+      words: findBrand(recase(name)).words,
+      shelf,
     }
-  }
-  const vocabulary = learnVocabulary(distinctNames(kept));
-  return { listings: kept.map((row) => toListing(row, vocabulary)), drops };
+  );
 }
 
-function distinctNames(rows: KeptRow[]): Word[][] {
-  const names = rows.map(({ publisher, row, name }) => {
-    const whole = row.isCut ? name.slice(0, -1) : name;
-    return [`${publisher} ${textOf(whole)}`, whole] as const;
+/** Each name is mended from what all the others show. */
+function repairNames(drafts: Draft[]): Draft[] {
+  const vocabulary = learnVocabulary(
+    drafts.map(({ publisher, row, words }) => ({
+      publisher,
+      words: row.isCut ? words.slice(0, -1) : words,
+    })),
+  );
+  const restoreMarks = learnMarks(drafts.map(({ words }) => words));
+  return drafts.map((draft) => {
+    const whole = draft.row.isCut
+      ? completeCutName(draft.words, vocabulary)
+      : draft.words;
+    const full = draft.row.isCramped ? lengthenWords(whole, vocabulary) : whole;
+    const words = restoreMarks(correctTypos(full, vocabulary));
+    return {
+      ...draft,
+      words,
+      isGarbled: draft.row.isCramped && hasShortForm(words, vocabulary),
+    };
   });
-  return [...new Map(names).values()];
 }
 
-function toListing(
-  { publisher, row, name, shelf }: KeptRow,
-  vocabulary: Vocabulary,
-): Listing {
-  const whole = row.isCut ? completeCutName(name, vocabulary) : name;
-  const { brand, words } = findBrand(recase(repairWords(whole, vocabulary)));
-  const joined = joinNumbers(joinTerms(words));
+function toListing({
+  publisher,
+  file,
+  row,
+  words: repaired,
+  isGarbled = false,
+  shelf,
+}: Draft): Listing {
+  const { brand, words: branded } = findBrand(withoutPackaging(repaired));
+  const words = withVintage(joinNumbers(joinTerms(branded)), row.vintage);
+  const { kind, isKindNamed } = classify(words, {
+    shelved: kindOfShelf(shelf),
+    branded: brand?.kind,
+    abvPct: row.abvPct,
+  });
   return {
     key: [publisher, row.code, foldText(row.name), row.vintage ?? ""].join(":"),
     source: publisher,
+    file,
     code: row.code,
-    words: joined,
+    words,
     isCut: row.isCut ?? false,
+    isGarbled,
     brand,
-    ...classify(joined, kindOfShelf(shelf), brand?.kind),
+    kind,
+    isKindNamed,
     shelf,
-    abvPct: row.abvPct && row.abvPct <= STRONGEST_ABV ? row.abvPct : null,
+    abvPct: believableAbv(row.abvPct, {
+      publisher,
+      words,
+      kind,
+      style: styleOf(kind, words),
+    }),
     origin: row.country ? readOrigin(row.country, row.region) : null,
     producer: row.producer || null,
     vendor: row.vendor || null,

@@ -28,6 +28,16 @@ export function joinNumbers(listed: Word[]): Word[] {
   return words;
 }
 
+export function withVintage(words: Word[], vintage?: number | null): Word[] {
+  return !vintage || words.some(({ key }) => isYear(key))
+    ? words
+    : [...words, toWord(String(vintage))];
+}
+
+export function isYear(key: string): boolean {
+  return /^(19|20)\d\d$/.test(key);
+}
+
 export function ageOf(words: Word[]): number | null {
   const age = words.find(({ text }) => AGE.test(text));
   return age ? Number(age.key) : null;

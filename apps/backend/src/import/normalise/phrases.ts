@@ -30,7 +30,14 @@ export function phraseSet(phrases: string[]): PhraseBook<Word[]> {
 }
 
 export function hasPhrase(words: Word[], book: PhraseBook<unknown>): boolean {
-  return words.some((_, index) => phraseAt(words, index, book));
+  return indexOfPhrase(words, book) >= 0;
+}
+
+export function indexOfPhrase(
+  words: Word[],
+  book: PhraseBook<unknown>,
+): number {
+  return words.findIndex((_, index) => phraseAt(words, index, book));
 }
 
 export function replacePhrases(

@@ -1,64 +1,146 @@
-import { distance } from "fastest-levenshtein";
-import { EDGE, type Vocabulary } from "./vocabulary";
+import { isContractionOf, isStartOf, isTypoOf } from "./likeness";
+import type { Vocabulary } from "./vocabulary";
 import { hasDigit, type Word } from "./words";
 
-/** A word in more names than this is taken to be spelt as meant. */
+/** A word in this many names is everyday wording, such as "Reserve". */
+const EVERYDAY_USES = 25;
 const RARE_USES = 3;
-const SHORTEST_TYPO = 6;
+const LONGEST_INITIALS = 4;
+/** Shorter words are often one letter apart, as "Spiked" and "Spiced" are. */
+const DISTINCTIVE_LENGTH = 7;
 
-/** Mends rare words that are typos or contractions of one that other names use in the same place. */
-export function repairWords(words: Word[], vocabulary: Vocabulary): Word[] {
-  return words.map((word, index) => {
-    const uses = vocabulary.uses(word.key);
-    if (uses > RARE_USES || word.key.length < 3 || hasDigit(word.key))
-      return word;
-
-    const [previous, next] = [words[index - 1], words[index + 1]];
-    const meant = likeliest(
-      [
-        ...(previous ? vocabulary.after(previous.key) : []),
-        ...(next ? vocabulary.before(next.key) : []),
-      ],
-      (key) =>
-        key[0] === word.key[0] &&
-        vocabulary.uses(key) > uses * 2 &&
-        (isTypo(word.key, key) || isContraction(word.key, key)),
-    );
-    return meant ? vocabulary.wordFor(meant) : word;
-  });
-}
-
-/** Finishes the last word of a name that was cut to fit its column. */
+/** Finishes a name that was cut to fit its column. A short stump that nothing explains is left off. */
 export function completeCutName(words: Word[], vocabulary: Vocabulary): Word[] {
-  const last = words.at(-1);
-  if (!last || hasDigit(last.key)) return words;
-  const followers = vocabulary.after(words.at(-2)?.key ?? EDGE);
-  const whole = likeliest([...followers], (key) => key.startsWith(last.key));
-  return whole ? words.with(-1, vocabulary.wordFor(whole)) : words;
-}
+  const [brand] = words;
+  const [previous, stump] = words.slice(-2);
+  if (
+    !brand ||
+    !previous ||
+    !stump ||
+    hasDigit(stump.key) ||
+    (stump.key === "y" && hasDigit(previous.key))
+  )
+    return words;
 
-function likeliest(
-  counts: [key: string, count: number][],
-  fits: (key: string) => boolean,
-): string | undefined {
-  return counts
-    .filter(([key]) => fits(key))
-    .sort(([, a], [, b]) => b - a)[0]?.[0];
-}
-
-function isTypo(key: string, meant: string): boolean {
-  return key.length >= SHORTEST_TYPO && distance(key, meant) === 1;
-}
-
-/** DANCNG for DANCING. */
-function isContraction(key: string, meant: string): boolean {
-  return (
-    key.length < meant.length &&
-    consonantsOf(key) === consonantsOf(meant) &&
-    new RegExp([...key].join(".*")).test(meant)
+  const continues = (word: Word): boolean =>
+    word.key.startsWith(stump.key) &&
+    (word.key !== stump.key || vocabulary.isWhole(word));
+  const ofBrand = vocabulary.brandWordsLike(stump, brand).filter(continues);
+  const known = vocabulary.knownWordsLike(stump).filter(continues);
+  const isShort = stump.key.length < 3;
+  const ending =
+    ofBrand.find((word) => vocabulary.timesTogether(previous, word) > 0) ??
+    known.find(
+      ({ key }) =>
+        key.length > 1 &&
+        key === stump.key &&
+        (!isShort || vocabulary.uses(stump) >= EVERYDAY_USES),
+    ) ??
+    known.find(
+      (word) =>
+        vocabulary.timesTogether(previous, word) > (isShort ? RARE_USES : 0),
+    );
+  if (ending) return words.with(-1, ending);
+  if (isShort) return words.slice(0, -1);
+  return words.with(
+    -1,
+    ofBrand[0] ??
+      known.find((word) => vocabulary.uses(word) >= EVERYDAY_USES / 2) ??
+      stump,
   );
 }
 
-function consonantsOf(key: string): string {
-  return key.replace(/[aeiou]/g, "").replace(/(.)\1/g, "$1");
+/** Writes out what a name shortened to fit, from the brand's other names or from everyday wording. */
+export function lengthenWords(words: Word[], vocabulary: Vocabulary): Word[] {
+  const [brand, ...rest] = words;
+  if (!brand) return words;
+  const isNew = ({ key }: Word): boolean =>
+    !words.some((word) => word.key === key);
+
+  const lengthen = (word: Word): Word[] => {
+    const { key } = word;
+    if (key.length < 2 || hasDigit(key) || vocabulary.isWhole(word))
+      return [word];
+    const spelledOut = wordsWithInitials(key, vocabulary.namesOf(brand)).find(
+      (run) => run.every(isNew),
+    );
+    if (spelledOut || key.length < 3) return spelledOut ?? [word];
+
+    const ofBrand = vocabulary
+      .brandWordsLike(word, brand)
+      .find(
+        (long) =>
+          isNew(long) &&
+          (isStartOf(key, long.key) || isContractionOf(key, long.key)),
+      );
+    const known = vocabulary
+      .knownWordsLike(word)
+      .find(
+        (long) =>
+          isUnsayable(key) &&
+          isContractionOf(key, long.key) &&
+          (key.length > 4 || vocabulary.uses(long) >= EVERYDAY_USES),
+      );
+    return [ofBrand ?? known ?? word];
+  };
+  return [brand, ...rest.flatMap(lengthen)];
+}
+
+export function correctTypos(words: Word[], vocabulary: Vocabulary): Word[] {
+  const [first, second] = words;
+  if (!first || !second) return words;
+  const likelier = (word: Word, among: Word[]): Word[] =>
+    hasDigit(word.key) || vocabulary.uses(word) > RARE_USES
+      ? []
+      : among.filter(
+          (meant) =>
+            isTypoOf(word.key, meant.key) &&
+            vocabulary.uses(meant) > vocabulary.uses(word),
+        );
+
+  // Many brands are one letter apart, so both being followed by "Vodka" is not enough.
+  const isClue =
+    first.key.length > DISTINCTIVE_LENGTH ||
+    vocabulary.uses(second) < EVERYDAY_USES;
+  const brand =
+    likelier(first, vocabulary.knownWordsLike(first)).find(
+      (meant) => isClue && vocabulary.timesTogether(meant, second) > 0,
+    ) ?? first;
+
+  const correct = (word: Word): Word =>
+    likelier(word, vocabulary.brandWordsLike(word, brand))[0] ??
+    likelier(word, vocabulary.knownWordsLike(word)).find(
+      (meant) =>
+        word.key.length >= DISTINCTIVE_LENGTH &&
+        vocabulary.uses(meant) >= 2 * EVERYDAY_USES,
+    ) ??
+    word;
+  return [brand, ...words.slice(1).map(correct)];
+}
+
+/** Whether a rare run of consonants, such as "RMRNRS", is left after the brand. */
+export function hasShortForm(words: Word[], vocabulary: Vocabulary): boolean {
+  return words
+    .slice(1)
+    .some(
+      (word) =>
+        /^[^aeiouy\d]{2,}$|[^aeiouyh\d]{5}/.test(word.key) &&
+        !vocabulary.isWhole(word),
+    );
+}
+
+/** Woodford Reserve's "MC" is what its other names call "Master's Collection". */
+function wordsWithInitials(initials: string, names: Word[][]): Word[][] {
+  if (initials.length > LONGEST_INITIALS) return [];
+  return names.flatMap((name) => {
+    const start = name
+      .map(({ key }) => (key.length > 2 ? key.charAt(0) : " "))
+      .join("")
+      .indexOf(initials, 1);
+    return start < 0 ? [] : [name.slice(start, start + initials.length)];
+  });
+}
+
+function isUnsayable(key: string): boolean {
+  return /[^aeiouy]{3}|[^aeiouyrlw][rln]$/.test(key);
 }

@@ -1,42 +1,81 @@
+import type { Publisher } from "../sources/publishers";
 import { groupBy, tally } from "../tally";
-import type { Word } from "./words";
+import { textOf, type Word } from "./words";
 
-/** How the lists, taken together, use words. A name that several rows repeat counts once a list. */
+/** How the lists, taken together, use words. Words come commonest first. */
 export interface Vocabulary {
-  uses(key: string): number;
-  /** The words that follow this one, and how often. */
-  after(key: string): Map<string, number>;
-  before(key: string): Map<string, number>;
-  /** The word as some list writes it. */
-  wordFor(key: string): Word;
+  /** In how many names. A name counts once for each list that has it. */
+  uses(word: Word): number;
+  /** Lists that have room for whole words use it, so it is no abbreviation. */
+  isWhole(word: Word): boolean;
+  timesTogether(left: Word, right: Word): number;
+  /** The names that begin with this word. */
+  namesOf(brand: Word): Word[][];
+  /** That brand's words that have the same initial as this one. */
+  brandWordsLike(word: Word, brand: Word): Word[];
+  /** The words in several names that have the same initial as this one. */
+  knownWordsLike(word: Word): Word[];
 }
 
-/** Stands for the neighbour of a name's first or last word. */
-export const EDGE = "";
+interface ListedName {
+  publisher: Publisher;
+  words: Word[];
+}
 
-export function learnVocabulary(names: Word[][]): Vocabulary {
-  const uses = tally(names.flat().map(({ key }) => key));
-  const examples = new Map(names.flat().map((word) => [word.key, word]));
-  const pairs = names.flatMap((words) =>
-    [...words, undefined].map((word, index) => ({
-      left: words[index - 1]?.key ?? EDGE,
-      right: word?.key ?? EDGE,
-    })),
+const CRAMPED_LISTS: Publisher[] = ["michigan", "oregon"];
+const SEVERAL = 3;
+
+export function learnVocabulary(listed: ListedName[]): Vocabulary {
+  const distinct = [
+    ...new Map(
+      listed.map((name) => [`${name.publisher} ${textOf(name.words)}`, name]),
+    ).values(),
+  ];
+  const names = distinct.map(({ words }) => words);
+  const allUses = countWords(distinct);
+  const roomyUses = countWords(
+    distinct.filter(({ publisher }) => !CRAMPED_LISTS.includes(publisher)),
   );
-  const neighbours = (side: "left" | "right", other: "left" | "right") =>
-    new Map(
-      [...groupBy(pairs, (pair) => pair[side])].map(([key, found]) => [
-        key,
-        tally(found.map((pair) => pair[other])),
-      ]),
+  const pairs = tally(
+    names.flatMap((name) =>
+      name.slice(1).map(({ key }, index) => `${name[index]?.key} ${key}`),
+    ),
+  );
+  const families = groupBy(names, ([first]) => first?.key ?? []);
+
+  const uses = ({ key }: Word): number => allUses.get(key) ?? 0;
+  const byInitial = (words: Word[]): Map<string, Word[]> => {
+    const unique = [...new Map(words.map((word) => [word.key, word])).values()];
+    return groupBy(
+      unique.sort((a, b) => uses(b) - uses(a)),
+      initialOf,
     );
-  const following = neighbours("left", "right");
-  const preceding = neighbours("right", "left");
+  };
+  const knownWords = byInitial(
+    names.flat().filter((word) => uses(word) >= SEVERAL),
+  );
+  const brandWords = new Map(
+    [...families].map(([brand, family]) => [
+      brand,
+      byInitial(family.flatMap((name) => name.slice(1))),
+    ]),
+  );
 
   return {
-    uses: (key) => uses.get(key) ?? 0,
-    after: (key) => following.get(key) ?? new Map(),
-    before: (key) => preceding.get(key) ?? new Map(),
-    wordFor: (key) => examples.get(key) ?? { text: key, key },
+    uses,
+    isWhole: ({ key }) => (roomyUses.get(key) ?? 0) >= SEVERAL,
+    timesTogether: (left, right) => pairs.get(`${left.key} ${right.key}`) ?? 0,
+    namesOf: ({ key }) => families.get(key) ?? [],
+    brandWordsLike: (word, { key }) =>
+      brandWords.get(key)?.get(initialOf(word)) ?? [],
+    knownWordsLike: (word) => knownWords.get(initialOf(word)) ?? [],
   };
+}
+
+function countWords(names: ListedName[]): Map<string, number> {
+  return tally(names.flatMap(({ words }) => words.map(({ key }) => key)));
+}
+
+function initialOf({ key }: Word): string {
+  return key.charAt(0);
 }

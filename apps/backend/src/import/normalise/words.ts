@@ -19,6 +19,7 @@ export function toWords(text: string): Word[] {
 }
 
 export function keyOf(text: string): string {
+  if (/^[a-z\d]*$/i.test(text)) return text.toLowerCase();
   if (text === "&" || text === "+") return "and";
   // The point in Octomore 7.1 matters.
   if (/^\d+\.\d+$/.test(text)) return text;

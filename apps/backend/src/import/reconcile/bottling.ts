@@ -17,11 +17,23 @@ export interface Bottling {
 }
 
 export function toBottling(listings: Listing[]): Bottling {
-  return summarise(listings, listings.map(tellingWords));
+  return summarise(listings, listings.flatMap(namesOf));
 }
 
 export function joinBottlings(a: Bottling, b: Bottling): Bottling {
   return summarise([...a.listings, ...b.listings], [...a.names, ...b.names]);
+}
+
+export function listCount({ listings }: Bottling): number {
+  return new Set(listings.map(({ source }) => source)).size;
+}
+
+/** A list with a shelf for rye often leaves the word out of the name. */
+function namesOf(listing: Listing): string[][] {
+  const name = tellingWords(listing);
+  return listing.kind.style === "rye" && !name.includes("rye")
+    ? [name, [...name, "rye"]]
+    : [name];
 }
 
 function summarise(listings: Listing[], names: string[][]): Bottling {

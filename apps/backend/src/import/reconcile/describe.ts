@@ -5,6 +5,9 @@ import { styleOf } from "../normalise/style";
 import { textOf } from "../normalise/words";
 import { commonest } from "../tally";
 import type { Bottling } from "./bottling";
+import { chooseName } from "./choose-name";
+import { originOf } from "./origin";
+import { producerOf } from "./producers";
 
 export interface Description extends SpiritFacts {
   officialNotes: string | null;
@@ -16,14 +19,14 @@ const TOP_POPULARITY = 59;
 
 export function describe(bottling: Bottling): Description {
   const { listings, kind, abvPct } = bottling;
-  const words = listings[0]?.words ?? [];
+  const words = chooseName(bottling);
+  const style = styleOf(kind, words);
   return {
     name: textOf(words),
     type: kind.type,
-    style: styleOf(kind, words),
-    producer: commonest(listings.map(({ producer }) => producer)),
-    country: commonest(listings.map(({ origin }) => origin?.country)),
-    region: null,
+    style,
+    producer: producerOf(listings),
+    ...originOf(bottling, style),
     abvPct: abvPct && Math.round(abvPct * 100) / 100,
     ageYears:
       ageOf(words) ?? commonest(listings.map(({ words }) => ageOf(words))),

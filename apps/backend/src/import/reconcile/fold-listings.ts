@@ -3,14 +3,23 @@ import type { Listing } from "../normalise/listing";
 import { textOf } from "../normalise/words";
 import { groupBy } from "../tally";
 import { type Bottling, joinBottlings, toBottling } from "./bottling";
-import { essentialWords, keysOfName } from "./name-keys";
+import { joinFullerNames } from "./fuller-names";
+import { essentialWords, keysOfName, marksExpression } from "./name-keys";
+import {
+  namesDescribeAlike,
+  namesDifferByASlip,
+  namesResemble,
+} from "./resemblance";
 import {
   differOnlyByMarket,
+  isUnusualStrength,
   kindsFit,
-  namesResemble,
+  shareAList,
   soldSideBySide,
   strengthsMatch,
 } from "./sameness";
+
+const MOST_AT_A_RARE_STRENGTH = 3;
 
 /** Folds listings into bottlings, on the surest evidence first. */
 export function foldListings(listings: Listing[]): Bottling[] {
@@ -26,6 +35,9 @@ export function foldListings(listings: Listing[]): Bottling[] {
     joinSameCodes,
     joinAcrossMarkets,
     joinSimilarNames,
+    joinMisspeltNames,
+    joinSameRareStrengths,
+    joinFullerNames,
   ];
   return steps.reduce(
     (bottlings, step) => step(bottlings),
@@ -72,6 +84,45 @@ function joinSimilarNames(bottlings: Bottling[]): Bottling[] {
     bottlings,
     ({ names }) => names.map(essentialWords).flatMap(keysOfName),
     (a, b) => factsMatch(a, b) && !soldSideBySide(a, b),
+  );
+}
+
+function joinMisspeltNames(bottlings: Bottling[]): Bottling[] {
+  const withOneWordAsInitial = (name: string[]): string[] =>
+    name.map((word, index) =>
+      name.with(index, word.charAt(0)).sort().join(" "),
+    );
+  return joinWhere(
+    bottlings,
+    ({ names }) =>
+      names
+        .map(essentialWords)
+        .filter((name) => name.length > 1)
+        .flatMap(withOneWordAsInitial),
+    (a, b) => namesDifferByASlip(a, b) && factsMatch(a, b) && !shareAList(a, b),
+  );
+}
+
+function joinSameRareStrengths(bottlings: Bottling[]): Bottling[] {
+  const keysOf = ({ names, abvPct }: Bottling): string[] =>
+    isUnusualStrength(abvPct)
+      ? [
+          ...new Set(
+            names
+              .flat()
+              .filter((word) => !marksExpression(word))
+              .map((word) => `${word} ${abvPct}`),
+          ),
+        ]
+      : [];
+  const sharers = groupBy(bottlings, keysOf);
+  return joinWhere(
+    bottlings,
+    (bottling) =>
+      keysOf(bottling).filter(
+        (key) => (sharers.get(key)?.length ?? 0) <= MOST_AT_A_RARE_STRENGTH,
+      ),
+    (a, b) => kindsFit(a, b) && namesDescribeAlike(a, b) && !shareAList(a, b),
   );
 }
 

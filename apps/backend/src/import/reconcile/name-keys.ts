@@ -7,6 +7,7 @@ import {
   FILLER_WORDS,
   OPTIONAL_WORDS,
   SYNONYMS,
+  VARIETY_WORDS,
 } from "../tables/comparison";
 import { FLAVOURS } from "../tables/flavours";
 import { list } from "../tables/list";
@@ -17,10 +18,10 @@ const CANONICAL = new Map(
   ),
 );
 const FILLER = keySet(FILLER_WORDS);
-const OPTIONAL = new Set(OPTIONAL_WORDS.map(keyOf).map(canonical));
-const EXPRESSIONS = new Set(
-  [...EXPRESSION_WORDS, ...FLAVOURS].map(keyOf).map(canonical),
-);
+const OPTIONAL = canonicalSet(OPTIONAL_WORDS);
+const EXPRESSIONS = canonicalSet(EXPRESSION_WORDS);
+const VARIETIES = canonicalSet(VARIETY_WORDS);
+const FLAVOUR_WORDS = canonicalSet(FLAVOURS);
 /** Filler, except in "Rum Cask" and the like. */
 const CASK_SPIRITS = keySet(
   list("rum, cognac, armagnac, calvados, brandy, tequila, mezcal"),
@@ -54,9 +55,21 @@ export function keysOfName(words: string[]): string[] {
 }
 
 export function marksExpression(word: string): boolean {
-  return EXPRESSIONS.has(word) || hasDigit(word);
+  return EXPRESSIONS.has(word) || marksVariety(word) || hasDigit(word);
+}
+
+export function marksVariety(word: string): boolean {
+  return VARIETIES.has(word) || isFlavour(word);
+}
+
+export function isFlavour(word: string): boolean {
+  return FLAVOUR_WORDS.has(word);
 }
 
 function canonical(key: string): string {
   return CANONICAL.get(key) ?? key.replace(/(?<=\D{3})s$/, "");
+}
+
+function canonicalSet(words: string[]): Set<string> {
+  return new Set(words.map(keyOf).map(canonical));
 }

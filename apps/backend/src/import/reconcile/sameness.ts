@@ -1,12 +1,16 @@
 import { familyOf, isSpecific, nounOf } from "../normalise/kind";
-import { proofWordOf } from "../normalise/numbers";
-import { hasDigit } from "../normalise/words";
+import { isYear, proofWordOf } from "../normalise/numbers";
+import { isCaskStrength } from "../normalise/strength";
 import type { Bottling } from "./bottling";
-import { essentialWords, marksExpression } from "./name-keys";
 
 const ROUNDING_ABV = 0.55;
 /** Tanqueray is 47.3% in one market and 40% in another. */
 const BETWEEN_MARKETS_ABV = 7.5;
+/** An earlier year in a name is a founding date. */
+const EARLIEST_VINTAGE = 1950;
+const COMMON_STRENGTHS = [
+  15, 17, 20, 21, 25, 30, 35, 37.5, 38, 40, 42, 43, 45, 46, 50,
+];
 const FULL_STRENGTH_ABV = 40;
 /** One list's liqueur or moonshine is another's flavoured whisky. */
 const LOOSE_FAMILIES = ["liqueur", "moonshine", "neutral spirit"];
@@ -47,61 +51,37 @@ export function soldSideBySide(a: Bottling, b: Bottling): boolean {
       !LISTS_WITH_DUPLICATES.includes(ours.source) &&
       b.listings.some(
         (theirs) =>
-          theirs.source === ours.source &&
+          theirs.file === ours.file &&
           theirs.bottleMl === ours.bottleMl &&
           theirs.code !== ours.code,
       ),
   );
 }
 
+/** A stricter guard, for joins on weaker evidence. */
+export function shareAList(a: Bottling, b: Bottling): boolean {
+  return a.listings.some((ours) =>
+    b.listings.some((theirs) => theirs.file === ours.file),
+  );
+}
+
+export function isUnusualStrength(abvPct: number | null): boolean {
+  return abvPct !== null && !COMMON_STRENGTHS.includes(abvPct);
+}
+
 /** For two bottlings of one name and different strengths. */
 export function differOnlyByMarket(a: Bottling, b: Bottling): boolean {
+  const variesByBatch = b.listings.some(({ words }) => isCaskStrength(words));
   return (
-    nounOf(a.kind) === nounOf(b.kind) &&
-    Math.abs((a.abvPct ?? 0) - (b.abvPct ?? 0)) <= BETWEEN_MARKETS_ABV &&
+    familyOf(a.kind) === familyOf(b.kind) &&
+    (nounOf(a.kind) === nounOf(b.kind) || !a.isKindNamed || !b.isKindNamed) &&
+    (variesByBatch ||
+      Math.abs((a.abvPct ?? 0) - (b.abvPct ?? 0)) <= BETWEEN_MARKETS_ABV) &&
     ![a, b].some((bottling) => isNamedForProof(bottling) || isVintage(bottling))
   );
 }
 
-/** For two bottlings that share a barcode or a publisher's number, either of which may have been reused. */
-export function namesResemble(a: Bottling, b: Bottling): boolean {
-  return (
-    !numbersClash(a, b) &&
-    a.names.some((ours) =>
-      b.names.some((theirs) =>
-        resemble(essentialWords(ours), essentialWords(theirs)),
-      ),
-    )
-  );
-}
-
-function numbersClash(a: Bottling, b: Bottling): boolean {
-  const [ours = [], theirs = []] = [a, b].map(({ names }) =>
-    names.flat().filter(hasDigit),
-  );
-  return (
-    ours.some((number) => !theirs.includes(number)) &&
-    theirs.some((number) => !ours.includes(number))
-  );
-}
-
-function resemble(ours: string[], theirs: string[]): boolean {
-  const onlyIn = (name: string[], other: string[]): string[] =>
-    name.filter(
-      (word) =>
-        !other.some(
-          (match) => match.startsWith(word) || word.startsWith(match),
-        ),
-    );
-  const [onlyOurs, onlyTheirs] = [onlyIn(ours, theirs), onlyIn(theirs, ours)];
-  const shared = ours.length - onlyOurs.length;
-  if (shared === 0) return false;
-  if (onlyOurs.length === 0 || onlyTheirs.length === 0) return true;
-  const differences = [...onlyOurs, ...onlyTheirs];
-  return shared >= differences.length && !differences.some(marksExpression);
-}
-
-export function isNamedForProof({ listings }: Bottling): boolean {
+function isNamedForProof({ listings }: Bottling): boolean {
   // New York gives every label's proof apart from its name.
   const named = listings.filter(({ source }) => source !== "new-york");
   return (
@@ -115,7 +95,9 @@ function isVintage({ names, kind, spiritId }: Bottling): boolean {
   return (
     !spiritId &&
     kind.type === "whisky" &&
-    names.flat().some((word) => /^(19[5-9]|20\d)\d$/.test(word))
+    names
+      .flat()
+      .some((word) => isYear(word) && Number(word) >= EARLIEST_VINTAGE)
   );
 }
 

@@ -16,7 +16,7 @@ const HEADINGS = {
 const NAME_LENGTH = 60;
 
 // Highly allocated, special order, discontinued, do not order and the like.
-const LEADING_STOCK_NOTES = /^((HA|SOOH|DISCO|DNO)\s+)+/;
+const LEADING_STOCK_NOTES = /^((HA|SOOH|DISCO|DNO|CM)\s+)+/;
 const TRAILING_STOCK_NOTES =
   /\s*(USE ?CODE|\bUSE( COD?| C| \d+)?$|\b(DISCO|DISC|DNO|NO VOR|SOOH|HA)\b).*/;
 
@@ -49,6 +49,8 @@ function readProduct(cell: Cells<keyof typeof HEADINGS>): ListRow {
     isCut:
       listed.length === NAME_LENGTH &&
       !TRAILING_STOCK_NOTES.test(listed.slice(5)),
+    // BP is a barrel pick.
+    isPrivateBarrel: /^(HA )?BP /.test(listed),
     category: cell("category"),
     abvPct: abvOfProof(cell("proof")),
     vendor: cell("vendor"),

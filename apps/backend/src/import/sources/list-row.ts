@@ -5,11 +5,14 @@ export interface ListRow {
   name: string;
   /** The name filled its column, so its end may be missing. */
   isCut?: boolean;
+  /** The name nearly filled its column, so its words may be shortened. */
+  isCramped?: boolean;
   /** The publisher's shelf, in its own words. */
   category: string;
   /** The list itself says that this is wine, beer or the like. */
   isOtherDrink?: boolean;
   isPack?: boolean;
+  isPrivateBarrel?: boolean;
   abvPct: number | null;
   vintage?: number | null;
   country?: string;

@@ -17,6 +17,7 @@ const FIELDS = {
 const LINE_LENGTH = 194;
 // The field holds 32 characters, but most names were cut at 30.
 const CUT_LENGTHS = [30, 32];
+const CRAMPED_LENGTH = 26;
 
 const SHEET_HEADINGS = {
   code: ["Liquor Code", "Liqour Code"],
@@ -66,7 +67,8 @@ function readProduct(
       .trim(),
     isCut:
       CUT_LENGTHS.includes(cell("name").length) &&
-      !/ PL$|\d ?YR?$/.test(cell("name")),
+      !/\d ?YR?$/.test(cell("name")),
+    isCramped: cell("name").length >= CRAMPED_LENGTH,
     category: cell("category"),
     abvPct: abvOfProof(cell("proof")),
     bottleMl: readBottleMl(cell("size")),

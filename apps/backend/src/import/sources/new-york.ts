@@ -7,6 +7,7 @@ const HEADINGS = {
   name: ["Brand Label Name"],
   licence: ["License Type Code"],
   description: ["Product Description"],
+  provenance: ["Domestic (D) or Imported (I)"],
 };
 const LIQUOR_LICENCE = "652";
 
@@ -30,6 +31,7 @@ function readLabel(cell: Cells<keyof typeof HEADINGS>): ListRow {
       : cell("name"),
     category: cell("description"),
     isOtherDrink: cell("licence") !== LIQUOR_LICENCE,
+    country: cell("provenance") === "D" ? "United States" : undefined,
     abvPct: abvOfProof(proof?.[1] ?? ""),
   };
 }

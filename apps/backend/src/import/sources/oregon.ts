@@ -12,10 +12,16 @@ const HEADINGS = {
   container: ["ContainerType"],
 };
 
+const CRAMPED_LENGTH = 30;
+/** Oregon files each tequila as gold or white, after its name. */
+const TEQUILA_CLASS =
+  /(ANEJO|REPOSADO|SILVER|BLANCO|PLATA)( TEQ\w*\.?)? (GOLD|WHITE)$/;
+
 export function readOregon(file: Uint8Array): ListRow[] {
   return readCsv(file, HEADINGS).map((cell) => ({
     code: cell("code"),
-    name: cell("name"),
+    name: cell("name").replace(TEQUILA_CLASS, "$1"),
+    isCramped: cell("name").length >= CRAMPED_LENGTH,
     category: cell("category"),
     // VAP is a value-added pack: a bottle with glasses or the like.
     isPack: /pack|vap|can/i.test(cell("container")),

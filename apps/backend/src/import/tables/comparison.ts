@@ -3,15 +3,15 @@ import { list } from "./list";
 /** Never tell two bottles apart. The kinds among them are compared as kinds instead. */
 export const FILLER_WORDS = list(`
   the, and, of, a, by, de, di, du, no, in, with, brand, co, company, distillery, distilleries
-  distilling, spirits, spirit, year, years, bottle, straight, kentucky, finish, finished, edition
+  distilling, dist, label, spirits, spirit, year, years, bottle, straight, kentucky, finish, finished, edition
   whisky, whiskey, scotch, bourbon, vodka, gin, rum, ron, rhum, tequila, mezcal, cognac, brandy
   armagnac, bas-armagnac, calvados, liqueur, liquor, licor, liquore, likör, cordial, schnapps
 `);
 
 /** Often left off a name. They tell bottles apart only when one list carries both. */
 export const OPTIONAL_WORDS = list(`
-  original, classic, premium, ultra, super, deluxe, fine, finest, pure, authentic, genuine, organic
-  natural, handmade, handcrafted, craft, artisan, artesanal, traditional, old, aged, label, series
+  original, classic, premium, ultra premium, super premium, deluxe, fine, finest, pure, authentic, genuine, organic
+  natural, handmade, handcrafted, craft, artisan, artesanal, traditional, old, aged, series
   collection, limited, limited edition, limited release, release, small batch, triple distilled
   distilled, distillers, twist, infusions, infusion, infused, style, matured, cask, casks, wood
   single malt, blended malt, single grain, single pot still, malt, blend, blended, sour mash
@@ -19,16 +19,25 @@ export const OPTIONAL_WORDS = list(`
   aquavit, akvavit, absinthe, amaro, aperitivo, eau de vie, agricole, grande champagne, fine champagne
   american, canadian, irish, japanese, french, italian, swedish, polish, russian, mexican, indian
   caribbean, jamaican, puerto rican, tennessee, texas, highland, speyside, islay, lowland, campbeltown
+  special release, special edition, shine, estate, farm, farms, family, brothers, sons, house
+  herb, herbal, holland, dutch, german, spanish, greek, france, italy, mexico, ireland, canada
+  scottish, england, grain, luxury, smooth, quality, imported, selection, decanter, ceramic, holiday
 `);
 
-/** Always make another bottling, as flavours do. */
+/** Like a flavour, one of these always makes another bottle. */
+export const VARIETY_WORDS = list(`
+  wheat, wheated, corn, spiced, sloe, old tom, blanco, reposado, añejo, extra añejo, cristalino
+  vs, vsop, xo, napoléon, white, black, dark, gold, red, blue, green, pink, rosa, rose, sour
+`);
+
+/** Make another bottle, unless a barcode or a rare strength shows otherwise. */
 export const EXPRESSION_WORDS = list(`
-  single barrel, single cask, cask strength, barrel proof, barrel strength, full proof, high proof
-  bottled in bond, bonded, overproof, navy strength, navy, old tom, sloe, reserve, reserva, select
-  special, private, rare, vintage, batch, double, triple, toasted, oak, oaked, barrel, peated, smoked
-  sherry, port, madeira, wine, px, oloroso, sauternes, mizunara, amburana, kosher, anniversary
-  rye, wheat, wheated, corn, high rye, spiced, blanco, silver, reposado, añejo, extra añejo, extra
-  cristalino, vs, vsop, xo, napoléon, white, black, dark, gold, red, blue, green, pink, rosa, sour
+  single barrel, cask strength, full proof, high proof, bottled in bond, overproof
+  navy strength, navy, reserve, select, special, private, rare, vintage, batch, double, triple
+  toasted, oak, barrel, peated, smoked, smoky, kosher, anniversary, rye, high rye, extra, ultra
+  sherry, port, madeira, wine, px, oloroso, sauternes, mizunara, amburana, rum, cognac, calvados
+  grand, platinum, imperial, master, founder, cigar, winter, summer, christmas, pechuga, light
+  adelphi, cadenhead, choice, laing, macphail, particular, rattray, samaroli, signatory, taylor
 `);
 
 /** After one of these, a spirit or a flavour only says what the cask held before. */
@@ -49,6 +58,12 @@ export const SYNONYMS: Record<string, string> = {
   cacao: "cocoa",
   px: "pedro ximenez",
   st: "saint",
+  vs: "very special",
+  xo: "extra old",
+  original: "originale",
+  classic: "clásico, classico, classique",
+  "single barrel": "single cask",
+  château: "ch",
   1: "one",
   2: "two, ii",
   3: "three, iii",

@@ -6,6 +6,8 @@ export const PACK_WORDS = list(`
   shipper, glasses, gls, tumbler, shaker, mug, mugs, jigger, ornament, party box, party bag
   mixed case, candy cane tube, tasting collection, trial, carrier, dispenser, counter unit, bowl
   presentförpackning, presentask, provlåda, miniatyrer, kalender, gavepakke, gaveeske, med glass
+  family of brands, cooler, tubes, trio, flight
+  pourer, with flask, with shot, with cup, with tin
 `);
 
 export const PRIVATE_BARREL_WORDS = list(`
@@ -13,6 +15,7 @@ export const PRIVATE_BARREL_WORDS = list(`
   personal barrel, private pick, barrel program, private selection barrel, private single barrel
   single barrel private, single barrel personal, personal collection, personal selection
   hand selected, handpicked, hand picked, by the barrel, bcls, bcl, bcldb, olcc, hy vee, hyvee
+  personal, bc liquor, barrel buy, barrel purchase, barrel selection program, ingredient
 `);
 
 /** Enough to show that a bottle holds a mixed drink, whatever its strength. */
@@ -40,6 +43,6 @@ export const PACK_SHELVES = list("gift packs, sprit av flera typer");
 
 /** How a label registration says that it covers a maker's whole range. */
 export const RANGE_WORDS = list(`
-  specialties, specialities, specialty, speciality, cordials, liqueurs, brandies, whiskies
+  specialties, specialities, cordials, liqueurs, brandies, whiskies
   vodkas, rums, gins, flavors, products, cocktails
 `);

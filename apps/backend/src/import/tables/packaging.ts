@@ -7,6 +7,8 @@ export const PACKAGING = list(`
   gift box, giftbox, gift tin, gift carton, gb, boxed, in tin, bag in box, canister, sleeve, wrap
   repack, lto, nas, new label, new pack, new package, old label, upgrade, custom label, ifc
   flavored, flavoured, flav, flvd, flvrd, naturally, imported, inc, llc, eko, ekologisk
+  specialty, speciality, distilled spirits specialty, distilled spirit specialty, dss, fb, usb
+  spclty, painted bottle, light wgt, light weight, gold bottle, limited edition bottle, special edition bottle, maltwhisky
 `);
 
 /** What lists put in brackets that is no part of a name. */
@@ -15,4 +17,10 @@ export const BRACKETED_NOTES = list(`
   fin, swe, sweden, pol, poland, rus, ukraine, den, sp, spain, scot, can, canada, mex, mexico, peru
   brazil, pr, vi, win, barb, ber, jam, oregon, colorado, tn, bc, us, usa
   repack, round, square, aluminum, core, barrel, pappy, stagg, five, bsb
+`);
+
+/** Begins the name of a commemorative wrapping around the usual spirit. */
+export const SPECIAL_WRAPPINGS = list(`
+  lunar new, lunar ny, chinese new year, lny, cny, year of, eoy, fifa, world cup, nba, nfl, lebron
+  dia de muertos, dia de los muertos, day of the dead, holiday bottle, pride bottle, pride edition
 `);

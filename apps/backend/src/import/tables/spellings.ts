@@ -9,6 +9,8 @@ export const TERMS = list(`
   Grande Champagne, Petite Champagne, Fine Champagne, Bas-Armagnac, Pays d'Auge, Hors d'Age
   Eau de Vie, Triple Sec, Triple Distilled, Irish Cream, Passion Fruit, Peanut Butter
   Root Beer, Cold Brew, Blue Agave, Grain Alcohol, Neutral Grain, New York, Puerto Rican
+  Ultra Premium, Super Premium, Special Release, Special Edition, Pedro Ximénez
+  Very Special, Extra Old
 `);
 
 /** Words that plain title case gets wrong. */
@@ -16,7 +18,7 @@ export const SPELLINGS = list(`
   VS, VSOP, XO, XXO, VO, VSP, VVS, VVSOP, VEP, PX, XR, XS, OFC, OFTD, IPA, STR, DOC, AOC, DOM
   USA, UK, NYC, BC, TX, PDX, NW, NFL, NBA, NHL, MLB, PGA, UFC, FIFA, USS, BBQ, DIY, LMDW, BCL
   II, III, IV, VI, VII, VIII, IX, XI, XII, XIII, XIV, XV, XVI, XVII, XVIII, XIX, XX, XXI, XXV, XXX
-  No., St., Dr., Mr., Mrs., Mt., Jr., Co., Vol.
+  St., Dr., Mr., Mrs., Mt., Jr., Co., Vol.
   Añejo, Años, Espadín, Tobalá, Arroqueño, Jabalí, Selección, Edición, Colección, Clásico
   Auténtico, Orgánico, Único, Místico, Tradición, Corazón, Limón, Piña, Caña, Doña, Señor, Jalapeño
   Crème, Café, Château, Cuvée, Frères, Père, Pêche, Mûre, Brûlée, Génépy, Millésime, Supérieure

@@ -89,9 +89,10 @@ export const LIQUEUR_RULES: StyleRule<StyleOf<"other">>[] = [
     "cream liqueur",
     list("cream, irish cream, creamy, kreme, eggnog, nog, advocaat, horchata"),
   ],
-  ["triple sec", ["triple sec"]],
+  ["cream liqueur", list("Amarula, Baileys, Carolans, RumChata, Tippy Cow")],
+  ["triple sec", ["triple sec", "Cointreau", "Citrónge"]],
   ["blue curaçao", ["curaçao"], ["blue", "bleu"]],
-  ["orange curaçao", ["curaçao"]],
+  ["orange curaçao", ["curaçao", "Grand Marnier"]],
   ["maraschino", ["maraschino"]],
   ["limoncello", ["limoncello", "lemoncello", "limoncino"]],
   ["amaretto", ["amaretto"]],
@@ -126,4 +127,5 @@ export const LIQUEUR_RULES: StyleRule<StyleOf<"other">>[] = [
     "herbal liqueur",
     list("herbal, herb, herbs, bitter, génépy, gentian, kräuter"),
   ],
+  ["herbal liqueur", list("Becherovka, Bénédictine, Chartreuse, Jägermeister")],
 ];
