@@ -4,7 +4,10 @@ import { type SelectQueryBuilder, type SqlBool, sql } from "kysely";
 import { z } from "zod";
 import { readCursor, toPage } from "./paging";
 
-const keySchema = z.tuple([z.coerce.date().min(new Date(0)), idSchema]);
+const keySchema = z.tuple([
+  z.string().pipe(z.coerce.date<string>().min(new Date(0))),
+  idSchema,
+]);
 
 /** Reads one page of `query`, ordered by when the rows of `table` were made. */
 export async function readNewestFirst<
