@@ -4,6 +4,7 @@ import type { User } from "@copita/validators/user";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { CardFrame } from "@/components/Card";
+import { OfferCards } from "@/components/code/OfferCards";
 import { FigureTiles } from "@/components/FigureTiles";
 import { IconButton } from "@/components/IconButton";
 import { MemberHeading } from "@/components/member/MemberHeading";
@@ -42,6 +43,7 @@ export function ProfileScreen(): ReactElement | null {
         <Totals user={user} />
         <Menu user={user} />
         <BadgesCard user={user} />
+        <OfferCards />
       </Page>
     </TabScreen>
   );
