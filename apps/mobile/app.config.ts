@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   plugins: [
     ["expo-router", { sitemap: false }],
     "expo-font",
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/glass.png", color: "#8A4510" }],
     [
       "expo-splash-screen",
       {

@@ -1,3 +1,4 @@
+import { NEARBY_DAYS } from "@copita/validators/nearby";
 import { subHours } from "date-fns/subHours";
 import { type Expression, sql, type SqlBool } from "kysely";
 import type { Services } from "@/services";
@@ -5,7 +6,9 @@ import { removePhotos } from "./photo-removal";
 
 // Members are promised a day, and the job does not run every minute.
 const UNUSED_PHOTO_HOURS = 23;
-const POSITION_HOURS = 30 * 24;
+const POSITION_HOURS = NEARBY_DAYS * 24;
+// Far longer than Nearby keeps the answers that these rows correct.
+const SIGHTING_CHANGE_HOURS = 1;
 // Until then a late guess is told that its code has expired, and not that it is wrong.
 const EXPIRED_CODE_HOURS = 1;
 
@@ -48,6 +51,10 @@ async function removeExpiredRows({ db, now }: Services): Promise<void> {
   await db
     .deleteFrom("sightings")
     .where("createdAt", "<", hoursAgo(POSITION_HOURS))
+    .execute();
+  await db
+    .deleteFrom("sightingChanges")
+    .where("createdAt", "<", hoursAgo(SIGHTING_CHANGE_HOURS))
     .execute();
 }
 
