@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import type { Client } from "./support/client";
+import { examplesAbout } from "./support/examples";
+import { PRIVATE } from "./support/member-records";
+import { type Operation, operationsOf, perform } from "./support/operations";
 import { test } from "./support/test";
-import type { TestApi } from "./support/test-api";
+import type { TestApi, TestMember } from "./support/test-api";
 
 // Add a route here only if it is meant for people who have not signed in.
 const OPEN_TO_STRANGERS = [
@@ -44,10 +47,67 @@ async function routesNotAnswering(
   return others;
 }
 
+/** Another member sends every request that the owner of some records could. */
+async function imitate(
+  api: TestApi,
+  exampleFor: (operation: Operation) => object,
+) {
+  const replies = [];
+  for (const operation of await operationsOf(api)) {
+    const { body } = await perform(
+      await api.member(),
+      operation,
+      exampleFor(operation),
+    );
+    replies.push({ route: operation.name, body });
+  }
+  return replies;
+}
+
+async function recordsOf(member: TestMember) {
+  const { exportedAt, ...records } = (await member.get("/me/export")).body;
+  return records;
+}
+
 test("a stranger reaches only the listed routes", async ({ api }) => {
   expect(await routesNotAnswering(401, api.stranger, routesOf(api))).toEqual(
     OPEN_TO_STRANGERS.toSorted(),
   );
+});
+
+test("a member reaches no moderation route", async ({ api, member }) => {
+  const moderation = routesOf(api).filter((route) =>
+    route.includes(" /moderation"),
+  );
+
+  expect(moderation).not.toEqual([]);
+  expect(await routesNotAnswering(403, member, moderation)).toEqual([]);
+});
+
+test("another member can change none of a member's records", async ({
+  api,
+  member,
+}) => {
+  const exampleFor = await examplesAbout(api, member);
+  const before = await recordsOf(member);
+
+  await imitate(api, exampleFor);
+
+  expect(await recordsOf(member)).toEqual(before);
+});
+
+test("another member is shown nothing private", async ({ api }) => {
+  const owner = await api.member({ birthDate: "1971-02-03" });
+  const secrets = [PRIVATE, owner.authId, owner.birthDate];
+
+  const replies = await imitate(api, await examplesAbout(api, owner));
+
+  const leaks = replies.filter(
+    ({ body }) =>
+      Buffer.isBuffer(body) ||
+      secrets.some((secret) => JSON.stringify(body).includes(secret)),
+  );
+  expect(leaks).toEqual([]);
 });
 
 test("an unknown address answers 404 to a stranger", async ({ api }) => {
