@@ -1,6 +1,7 @@
 import type { GiftBox } from "@copita/validators/gift";
 import type { PushMessage } from "@copita/validators/push";
-import type { NotificationAccess, Notifier } from "@/lib/device/notifier";
+import type { Access } from "@/lib/device/access";
+import type { Notifier } from "@/lib/device/notifier";
 import {
   createPushGateway,
   type PushGateway,
@@ -20,7 +21,7 @@ interface MemoryPush extends PushGateway {
 
 /** It never grants access, so the app shows each alert in its own snackbar. */
 function createStandInNotifier(): StandInNotifier {
-  let access: NotificationAccess = "askable";
+  let access: Access = "askable";
   let handler: ((box: GiftBox) => void) | null = null;
   const earlyTaps: GiftBox[] = [];
 

@@ -9,7 +9,8 @@ import { daySchema } from "@copita/validators/fields";
 import { endOfDay } from "date-fns/endOfDay";
 import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
-import { typedNumber } from "@/components/form/typed-schemas";
+
+const THOUSANDS_SEPARATOR = /[,.\s](?=\d{3})/g;
 
 interface TypedTerms {
   kind: CodeKind;
@@ -29,7 +30,10 @@ export const codeFormSchema: z.ZodType<NewCode, TypedTerms> = z
   .transform(withoutHiddenShow)
   .pipe(
     codeTermsSchema.extend({
-      maxUses: typedNumber(codeTermsSchema.shape.maxUses),
+      maxUses: z
+        .string()
+        .transform((text) => Number(text.replace(THOUSANDS_SEPARATOR, "")))
+        .pipe(codeTermsSchema.shape.maxUses),
       expiresAt: daySchema.transform((day) =>
         endOfDay(parseISO(day)).toISOString(),
       ),

@@ -55,7 +55,7 @@ export function WaitingGift({ gift }: { gift: Gift }): ReactElement {
         <Question
           title="Decline this gift?"
           message={`${name} will not be added to your collection.`}
-          yesLabel="Decline"
+          yesLabel="Decline gift"
           noLabel="Not now"
           isBusy={isBusy}
           onYes={() => answerWith("decline").then(() => setIsAsking(false))}

@@ -2,14 +2,13 @@ import { type GiftBox, giftBoxSchema } from "@copita/validators/gift";
 import type { PushAlert } from "@copita/validators/push";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { type Access, toAccess } from "./access";
 
 const CHANNEL_ID = "gifts";
 
-export type NotificationAccess = "granted" | "askable" | "denied";
-
 export interface Notifier {
-  checkAccess(): Promise<NotificationAccess>;
-  askForAccess(): Promise<NotificationAccess>;
+  checkAccess(): Promise<Access>;
+  askForAccess(): Promise<Access>;
   /** Does nothing without access. */
   show(alert: PushAlert): Promise<void>;
   /** Also reports the tap that started the app. Returns the function that stops it. */
@@ -30,11 +29,11 @@ export function createPhoneNotifier(): Notifier {
   return { checkAccess, askForAccess, show, onTap };
 }
 
-async function checkAccess(): Promise<NotificationAccess> {
+async function checkAccess(): Promise<Access> {
   return toAccess(await Notifications.getPermissionsAsync());
 }
 
-async function askForAccess(): Promise<NotificationAccess> {
+async function askForAccess(): Promise<Access> {
   // Android asks only on behalf of an app that has a channel.
   await createChannel();
   return toAccess(await Notifications.requestPermissionsAsync());
@@ -74,12 +73,4 @@ async function createChannel(): Promise<void> {
     name: "Gifts",
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-function toAccess({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): NotificationAccess {
-  if (granted) return "granted";
-  return canAskAgain ? "askable" : "denied";
 }

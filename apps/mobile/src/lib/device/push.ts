@@ -1,5 +1,5 @@
 import type { PushMessage } from "@copita/validators/push";
-import { createPhoneNotifier, type Notifier } from "./notifier";
+import type { Notifier } from "./notifier";
 import { holdPushSocket } from "./push-socket";
 
 export type PushHandler = (message: PushMessage) => void;
@@ -14,7 +14,7 @@ export interface PushGateway {
 
 export function createPushGateway(
   apiUrl: string,
-  notifier: Notifier = createPhoneNotifier(),
+  notifier: Notifier,
 ): PushGateway {
   const handlers = new Set<PushHandler>();
 
