@@ -16,9 +16,14 @@ export function isOwned({ list, remainingMl }: CellarItem): boolean {
   return list === "collection" && remainingMl > 0;
 }
 
-/** Opens a sealed bottle, and takes no more than is left. */
+/** A pour takes no more than is left. */
+export function pourableMl({ remainingMl }: CellarItem, ml: number): number {
+  return Math.min(ml, remainingMl);
+}
+
+/** Opens a sealed bottle. A pour that the bottle already has changes nothing. */
 export function afterPour(item: CellarItem, pour: Pour): CellarItem {
-  const ml = Math.min(pour.ml, item.remainingMl);
+  const ml = pourableMl(item, pour.ml);
   if (ml === 0 || item.pours.some(({ id }) => id === pour.id)) return item;
 
   return {

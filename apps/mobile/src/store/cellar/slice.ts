@@ -2,6 +2,7 @@ import type { CellarItem } from "@copita/validators/cellar";
 import type { List } from "@copita/validators/page";
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
+import type { Failure } from "@/lib/api/failure";
 import { writeAccepted } from "@/store/offline-queue/slice";
 import { bottleDeleted, isCellarChange } from "./changes";
 
@@ -9,9 +10,15 @@ interface CellarState {
   /** The bottles by id, as the server last told them. Waiting changes are not in here. */
   confirmed: Record<string, CellarItem>;
   isLoaded: boolean;
+  /** Why the first read failed. After that, a failed read leaves what we have on screen. */
+  failure: Failure | null;
 }
 
-const initialState: CellarState = { confirmed: {}, isLoaded: false };
+const initialState: CellarState = {
+  confirmed: {},
+  isLoaded: false,
+  failure: null,
+};
 
 export const cellarSlice = createSlice({
   name: "cellar",
@@ -27,7 +34,11 @@ export const cellarSlice = createSlice({
           payload.items.map((item) => [item.id, item]),
         ),
         isLoaded: true,
+        failure: null,
       }),
+    cellarLoadFailed(state, { payload }: PayloadAction<Failure>) {
+      if (!state.isLoaded) state.failure = payload;
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(writeAccepted, ({ confirmed }, { payload }) => {
@@ -44,9 +55,13 @@ export const cellarSlice = createSlice({
   selectors: {
     selectConfirmedItems: ({ confirmed }) => confirmed,
     selectIsCellarLoaded: ({ isLoaded }) => isLoaded,
+    selectCellarFailure: ({ failure }) => failure,
   },
 });
 
-export const { cellarLoaded } = cellarSlice.actions;
-export const { selectConfirmedItems, selectIsCellarLoaded } =
-  cellarSlice.selectors;
+export const { cellarLoaded, cellarLoadFailed } = cellarSlice.actions;
+export const {
+  selectConfirmedItems,
+  selectIsCellarLoaded,
+  selectCellarFailure,
+} = cellarSlice.selectors;

@@ -9,6 +9,7 @@ import type {
 } from "@copita/validators/cellar";
 import type { SpiritSummary } from "@copita/validators/spirit";
 import { randomUUID } from "expo-crypto";
+import { toFailure } from "@/lib/api/failure";
 import { selectUser } from "@/store/account/slice";
 import { loadBetweenWrites, queueWrite } from "@/store/offline-queue/thunks";
 import { selectUnit } from "@/store/settings";
@@ -20,7 +21,7 @@ import {
   pourLogged,
   pourUndone,
 } from "./changes";
-import { cellarLoaded } from "./slice";
+import { cellarLoaded, cellarLoadFailed } from "./slice";
 
 const UNTOUCHED = {
   state: "sealed",
@@ -36,7 +37,14 @@ const UNTOUCHED = {
 } satisfies Partial<CellarItem>;
 
 export function refreshCellar(): AppThunk {
-  return loadBetweenWrites("/cellar", cellarLoaded);
+  return async (dispatch) => {
+    try {
+      await dispatch(loadBetweenWrites("/cellar", cellarLoaded));
+    } catch (error) {
+      dispatch(cellarLoadFailed(toFailure(error)));
+      throw error;
+    }
+  };
 }
 
 export function addBottle(

@@ -1,0 +1,1 @@
+export { BottleScreen as default } from "@/components/cellar/BottleScreen";

@@ -1,0 +1,1 @@
+export { EditBottleScreen as default } from "@/components/cellar/EditBottleScreen";

@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { IconButton } from "@/components/IconButton";
+import { MenuRow, SwitchRow } from "@/components/MenuRow";
+import { Sheet } from "@/components/Sheet";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectUnit, settingsChanged } from "@/store/settings";
+import { layout } from "@/styles/layout";
+
+export function CellarMenu(): ReactElement {
+  const dispatch = useAppDispatch();
+  const unit = useAppSelector(selectUnit);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function leaveFor(path: string): void {
+    setIsOpen(false);
+    router.navigate(path);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label="Cellar menu"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Your cellar" onClose={() => setIsOpen(false)}>
+          <View style={layout.edgeToEdge}>
+            <MenuRow
+              icon="line-scan"
+              label="Scan a bottle"
+              onPress={() => leaveFor("/scan")}
+            />
+            <SwitchRow
+              icon="beaker-outline"
+              label="Show amounts in oz"
+              isOn={unit === "oz"}
+              onChange={(isOz) =>
+                dispatch(settingsChanged({ unit: isOz ? "oz" : "ml" }))
+              }
+            />
+            <MenuRow
+              icon="sync"
+              label="Sync"
+              onPress={() => leaveFor("/sync")}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

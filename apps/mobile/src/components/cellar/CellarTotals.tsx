@@ -1,0 +1,49 @@
+import { formatVolume, type VolumeUnit } from "@copita/common/volume";
+import { countOf, formatCount } from "@copita/common/wording";
+import type { CellarItem } from "@copita/validators/cellar";
+import type { ReactElement } from "react";
+import { FigureTiles } from "@/components/FigureTiles";
+import { Caption } from "@/components/Text";
+import type { BottleSegment } from "@/lib/cellar/arrange";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnit } from "@/store/settings";
+
+interface CellarTotalsProps {
+  segment: BottleSegment;
+  /** The bottles that are listed, so that the totals follow a search. */
+  items: CellarItem[];
+}
+
+export function CellarTotals({
+  segment,
+  items,
+}: CellarTotalsProps): ReactElement {
+  const unit = useAppSelector(selectUnit);
+
+  if (segment === "collection") return <CollectionTiles items={items} />;
+  return (
+    <Caption>
+      {segment === "open"
+        ? describeOpen(items, unit)
+        : countOf(items.length, "wish", "wishes")}
+    </Caption>
+  );
+}
+
+function CollectionTiles({ items }: { items: CellarItem[] }): ReactElement {
+  const open = items.filter(({ state }) => state === "open");
+  const spent = items.reduce((sum, { price }) => sum + (price ?? 0), 0);
+
+  const figures = [
+    { label: "Bottles", value: formatCount(items.length) },
+    { label: "Open", value: formatCount(open.length) },
+  ];
+  if (spent > 0)
+    figures.push({ label: "Spent", value: formatCount(Math.round(spent)) });
+  return <FigureTiles figures={figures} />;
+}
+
+function describeOpen(items: CellarItem[], unit: VolumeUnit): string {
+  const ml = items.reduce((sum, { remainingMl }) => sum + remainingMl, 0);
+  return `${countOf(items.length, "bottle")} · ${formatVolume(ml, unit)} left`;
+}

@@ -1,0 +1,65 @@
+import { MEMBER_LOGIN } from "../../backend/demo/logins";
+import type { Tour } from "../tour";
+
+const BOTTLE = "Lagavulin 16 Year Old";
+
+export async function walk(tour: Tour): Promise<void> {
+  await tour.signIn(MEMBER_LOGIN);
+  await tour.tap(/^Cellar/, "tab");
+  await walkLists(tour);
+  await walkBottle(tour);
+  await walkOffline(tour);
+}
+
+async function walkLists({ page, tap, shoot }: Tour): Promise<void> {
+  await page.getByText("Bottles", { exact: true }).waitFor();
+  await shoot("cellar-collection");
+  await tap("Sort and filter");
+  await shoot("cellar-sort");
+  await tap("Done");
+  await tap("Cellar menu");
+  await shoot("cellar-menu");
+  await tap("Sync");
+  await shoot("sync-done");
+  await tap("Back");
+  await tap("Wishlist", "tab");
+  await shoot("cellar-wishlist");
+
+  await tap("Open", "tab");
+  await page
+    .getByText(/pours left/)
+    .nth(1)
+    .hover();
+  await page.mouse.down();
+  await page.mouse.move(10, 400, { steps: 12 });
+  await page.mouse.up();
+  await shoot("cellar-open");
+}
+
+async function walkBottle({ page, tap, shoot }: Tour): Promise<void> {
+  await tap(new RegExp(`^${BOTTLE}`));
+  await shoot("bottle");
+  await page.getByText("Please drink responsibly.").scrollIntoViewIfNeeded();
+  await shoot("bottle-history");
+  await tap("Set level");
+  await shoot("bottle-level");
+  await tap("Save level");
+  await tap("Edit details");
+  await shoot("bottle-edit");
+  await tap("Save");
+  await tap("Back");
+}
+
+// The pour is discarded again, which leaves the demo cellar as it was.
+async function walkOffline({ page, tap, shoot }: Tour): Promise<void> {
+  await page.evaluate(() => dispatchEvent(new Event("offline")));
+  await tap(`Log pour: ${BOTTLE}`);
+  await shoot("cellar-pour");
+  await tap("Log pour");
+  await page.getByText(/waiting to sync/).waitFor();
+  await shoot("cellar-offline");
+  await tap(/waiting to sync/);
+  await shoot("sync-waiting");
+  await tap(/^Discard: Pour/);
+  await tap("Discard");
+}
