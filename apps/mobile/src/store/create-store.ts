@@ -1,20 +1,27 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configureStore, type Store } from "@reduxjs/toolkit";
-import { rememberReducer } from "redux-remember";
 import { baseApi } from "@/lib/api/base";
 import { createServerCaller } from "@/lib/api/client";
 import type { DeviceServices } from "@/lib/device/services";
 import { selectIsOnline } from "./network";
+import { selectCanSend } from "./offline-queue/can-send";
+import { sendWrite } from "./offline-queue/send-write";
 import { createSender } from "./offline-queue/sender";
 import { selectWaitingWrites } from "./offline-queue/slice";
 import { createReactions } from "./reactions";
 import { rootReducer, type RootState } from "./root-reducer";
 import { selectToken, sessionExpired } from "./session/slice";
-import { keepOnPhone } from "./storage/enhancer";
+import type { KeyValueStore } from "./storage/parts";
+import { createPhoneStorage } from "./storage/phone-storage";
+import { readStoredState } from "./storage/thunks";
 import type { AppDispatch, ThunkTools } from "./types";
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-export function createStore(device: DeviceServices): AppStore {
+export function createStore(
+  device: DeviceServices,
+  keyValues: KeyValueStore = AsyncStorage,
+): AppStore {
   const token = (): string | null => selectToken(store.getState());
   const isOnline = (): boolean => selectIsOnline(store.getState());
 
@@ -23,18 +30,17 @@ export function createStore(device: DeviceServices): AppStore {
     isOnline,
     onExpired: () => store.dispatch(sessionExpired()),
   });
-  const sendWaiting = createSender(callServer, {
-    nextWrite: () =>
-      token() && isOnline()
-        ? selectWaitingWrites(store.getState())[0]
-        : undefined,
+  const sendWaiting = createSender({
+    send: (write) => sendWrite(callServer, device.files, write),
+    canSend: () => selectCanSend(store.getState()),
+    firstInLine: () => selectWaitingWrites(store.getState())[0],
     dispatch: (action) => store.dispatch(action),
   });
-  const tools: ThunkTools = { device, callServer, sendWaiting };
+  const storage = createPhoneStorage(keyValues);
+  const tools: ThunkTools = { device, callServer, sendWaiting, storage };
 
-  const reducer = rememberReducer(rootReducer);
   const store: AppStore = configureStore({
-    reducer,
+    reducer: rootReducer,
     middleware: (defaults) =>
       // The two checks walk the whole state on each action, which a large cellar makes slow.
       defaults({
@@ -42,8 +48,7 @@ export function createStore(device: DeviceServices): AppStore {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(createReactions(device), baseApi.middleware),
-    // First, so that its actions pass through the middleware.
-    enhancers: (defaults) => defaults().prepend(keepOnPhone()),
   });
+  void store.dispatch(readStoredState());
   return store;
 }

@@ -1,13 +1,19 @@
 import { createListenerMiddleware, type Middleware } from "@reduxjs/toolkit";
-import { REMEMBER_REHYDRATED } from "redux-remember";
 import { baseApi } from "@/lib/api/base";
 import type { DeviceServices } from "@/lib/device/services";
 import { refreshUser } from "./account/thunks";
+import { isCellarChange } from "./cellar/changes";
+import { refreshCellar } from "./cellar/thunks";
 import { connectivityChanged, selectIsOnline } from "./network";
-import { writeAccepted } from "./offline-queue/slice";
+import { selectCanSend } from "./offline-queue/can-send";
+import { writeAccepted, writeRefused } from "./offline-queue/slice";
+import { sendQueuedWrites } from "./offline-queue/thunks";
 import type { RootState } from "./root-reducer";
 import { selectToken } from "./session/slice";
 import { restoreSession } from "./session/thunks";
+import { needsSaving } from "./storage/format";
+import { storedStateRead } from "./storage/slice";
+import { saveState } from "./storage/thunks";
 import type { AppDispatch } from "./types";
 
 const MUTATION_FULFILLED = `${baseApi.reducerPath}/executeMutation/fulfilled`;
@@ -20,12 +26,34 @@ export function createReactions({ connectivity }: DeviceServices): Middleware {
     AppDispatch
   >();
 
-  // Reading the stored state replaces the whole store, so nothing starts before it.
   startListening({
-    type: REMEMBER_REHYDRATED,
+    actionCreator: storedStateRead,
     effect: async (_, { dispatch }) => {
       connectivity.watch((isOnline) => dispatch(connectivityChanged(isOnline)));
       await dispatch(restoreSession());
+    },
+  });
+
+  startListening({
+    predicate: (_, state, before) => needsSaving(state, before),
+    effect: (_, { dispatch }) => dispatch(saveState()),
+  });
+
+  // Starts the queue when it can send, and calls off its next try when it cannot.
+  startListening({
+    predicate: (_, state, before) =>
+      selectCanSend(state) !== selectCanSend(before),
+    effect: (_, { dispatch }) => dispatch(sendQueuedWrites()),
+  });
+
+  // A refusal usually means that the bottle changed elsewhere.
+  startListening({
+    actionCreator: writeRefused,
+    effect: async ({ payload }, { cancelActiveListeners, delay, dispatch }) => {
+      if (!isCellarChange(payload.write.change)) return;
+      cancelActiveListeners();
+      await delay(WRITES_SETTLE_MS);
+      await dispatch(refreshCellar()).catch(() => {});
     },
   });
 

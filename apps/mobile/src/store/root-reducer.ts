@@ -10,12 +10,12 @@ import { reviewsSlice } from "./reviews/slice";
 import { scanSlice } from "./scan/slice";
 import { sessionSlice, signedIn, signedOut } from "./session/slice";
 import { settingsSlice } from "./settings";
-import { formatSlice } from "./storage/format";
+import { storageSlice, storedStateRead } from "./storage/slice";
 import { viewedSpiritsSlice } from "./viewed-spirits/slice";
 
 const slices = combineSlices(
   baseApi,
-  formatSlice,
+  storageSlice,
   networkSlice,
   settingsSlice,
   sessionSlice,
@@ -36,10 +36,12 @@ export function rootReducer(
   state: RootState | undefined,
   action: UnknownAction,
 ): RootState {
+  if (storedStateRead.match(action))
+    return slices({ ...state, ...action.payload }, action);
   if (!state || !endsAccount(state, action)) return slices(state, action);
 
-  const { format, network, settings } = state;
-  return slices({ format, network, settings }, action);
+  const { storage, network, settings } = state;
+  return slices({ storage, network, settings }, action);
 }
 
 function endsAccount({ account }: RootState, action: UnknownAction): boolean {

@@ -7,11 +7,13 @@ import type { CallServer } from "@/lib/api/client";
 import type { DeviceServices } from "@/lib/device/services";
 import type { SendWaiting } from "./offline-queue/sender";
 import type { RootState } from "./root-reducer";
+import type { PhoneStorage } from "./storage/phone-storage";
 
 export interface ThunkTools {
   device: DeviceServices;
   callServer: CallServer;
   sendWaiting: SendWaiting;
+  storage: PhoneStorage;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;

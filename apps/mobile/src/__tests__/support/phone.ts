@@ -5,6 +5,8 @@ import { act, waitFor } from "@testing-library/react-native";
 import { baseApi } from "@/lib/api/base";
 import { type AppStore, createStore } from "@/store/create-store";
 import { selectSessionStatus, signedIn } from "@/store/session/slice";
+import { selectStorageStatus } from "@/store/storage/slice";
+import { saveState } from "@/store/storage/thunks";
 import { createStandInCamera } from "../../../../../dev/stand-ins/phone/camera";
 import { createSwitchedConnectivity } from "../../../../../dev/stand-ins/phone/connectivity";
 import { DrawnMap } from "../../../../../dev/stand-ins/phone/DrawnMap";
@@ -15,6 +17,7 @@ import {
   createMemoryTokenStore,
 } from "../../../../../dev/stand-ins/phone/memory";
 import { createMemoryPush } from "../../../../../dev/stand-ins/phone/push";
+import { createKillableStorage } from "./killable-storage";
 import type { TestServer } from "./server";
 
 const ANY_IMAGE = readFileSync(resolve(__dirname, "../../../assets/glass.png"));
@@ -25,6 +28,13 @@ let phoneInUse: TestPhone | undefined;
 
 beforeEach(() => AsyncStorage.clear());
 afterEach(() => phoneInUse?.stop());
+
+function hasStarted(state) {
+  return (
+    selectSessionStatus(state) !== "starting" ||
+    selectStorageStatus(state) === "unreadable"
+  );
+}
 
 /** A phone's stand-ins and storage, on which the real store can be started, stopped and started again. */
 export function createPhone(server: Pick<TestServer, "url">, overrides = {}) {
@@ -46,28 +56,35 @@ export function createPhone(server: Pick<TestServer, "url">, overrides = {}) {
     ...overrides,
   };
   let running: AppStore | undefined;
+  let storage: ReturnType<typeof createKillableStorage>;
 
   const phone = {
     device,
 
     /** Starts from what is stored, then signs `member` in if one is given. */
     async start(member?) {
-      const store = createStore(device);
+      storage = createKillableStorage();
+      const store = createStore(device, storage);
       running = store;
-      await waitFor(
-        () =>
-          expect(selectSessionStatus(store.getState())).not.toBe("starting"),
-        { interval: 5 },
-      );
+      await waitFor(() => expect(hasStarted(store.getState())).toBe(true), {
+        interval: 5,
+      });
       if (member) {
         const { token, call, ...user } = member;
-        await device.tokenStore.save(token);
         store.dispatch(signedIn({ token, user, isNewMember: false }));
+        await store.dispatch(saveState());
+        await device.tokenStore.save(token);
       }
       return store;
     },
 
-    /** A store cannot be killed, so it is cut off from the network once it has saved. */
+    /** A store cannot be ended, so it is cut off from storage and the network, with no time to save. */
+    kill() {
+      storage.kill();
+      device.connectivity.cutOffWatcher();
+    },
+
+    /** Lets what the store has begun come to an end first. */
     async stop() {
       if (!running) return;
       await act(async () => {
@@ -75,6 +92,7 @@ export function createPhone(server: Pick<TestServer, "url">, overrides = {}) {
         running.dispatch(baseApi.util.resetApiState());
         await new Promise((saved) => setTimeout(saved, 250));
       });
+      storage.kill();
       running = undefined;
     },
 

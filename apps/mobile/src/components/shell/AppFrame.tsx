@@ -5,8 +5,10 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
+import { UnreadableStorageScreen } from "@/components/sync/UnreadableStorageScreen";
 import { useAppSelector } from "@/store/hooks";
 import { selectSessionStatus } from "@/store/session/slice";
+import { selectStorageStatus } from "@/store/storage/slice";
 import { FONT_FILES } from "@/styles/fonts";
 import { NoticeProvider } from "./NoticeProvider";
 import { Themed } from "./Themed";
@@ -22,7 +24,9 @@ export function AppFrame({
     ...MaterialCommunityIcons.font,
   });
   const status = useAppSelector(selectSessionStatus);
-  const isReady = (hasFonts || fontError !== null) && status !== "starting";
+  const isUnreadable = useAppSelector(selectStorageStatus) === "unreadable";
+  const isReady =
+    (hasFonts || fontError !== null) && (status !== "starting" || isUnreadable);
 
   useEffect(() => {
     if (isReady) hideSplash();
@@ -35,7 +39,9 @@ export function AppFrame({
         <Themed>
           <NoticeProvider>
             {/* Sheets and dialogs render here, under the snackbar and within reach of it. */}
-            <Portal.Host>{children}</Portal.Host>
+            <Portal.Host>
+              {isUnreadable ? <UnreadableStorageScreen /> : children}
+            </Portal.Host>
           </NoticeProvider>
         </Themed>
       </KeyboardProvider>

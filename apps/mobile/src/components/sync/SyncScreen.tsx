@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
 import { Page } from "@/components/Page";
 import { Screen } from "@/components/Screen";
 import { MessageView } from "@/components/StatusViews";
@@ -7,15 +8,24 @@ import {
   selectRefusedWrites,
   selectWaitingWrites,
 } from "@/store/offline-queue/slice";
+import { selectStorageStatus } from "@/store/storage/slice";
 import { RefusedWrites } from "./RefusedWrites";
 import { WaitingWrites } from "./WaitingWrites";
 
 export function SyncScreen(): ReactElement {
   const waiting = useAppSelector(selectWaitingWrites);
   const refused = useAppSelector(selectRefusedWrites);
+  const storage = useAppSelector(selectStorageStatus);
 
   return (
     <Screen title="Sync">
+      {storage === "unsaved" && (
+        <Banner
+          isProblem
+          icon="content-save-alert-outline"
+          message="Copita can't save on this phone. Free some space, and keep the app open until your changes have synced."
+        />
+      )}
       <Page>
         {refused.length > 0 && <RefusedWrites refused={refused} />}
         {waiting.length > 0 && <WaitingWrites waiting={waiting} />}

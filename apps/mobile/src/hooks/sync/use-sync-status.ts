@@ -4,6 +4,7 @@ import {
   selectRefusedWrites,
   selectWaitingWrites,
 } from "@/store/offline-queue/slice";
+import { selectStorageStatus } from "@/store/storage/slice";
 
 interface SyncStatus {
   kind: "synced" | "waiting" | "problem";
@@ -13,7 +14,10 @@ interface SyncStatus {
 export function useSyncStatus(): SyncStatus {
   const waiting = useAppSelector(selectWaitingWrites).length;
   const refused = useAppSelector(selectRefusedWrites).length;
+  const storage = useAppSelector(selectStorageStatus);
 
+  if (storage === "unsaved")
+    return { kind: "problem", summary: "Copita can't save on this phone" };
   if (refused > 0) {
     const summary = `${countOf(refused, "change")} could not be saved`;
     return { kind: "problem", summary };

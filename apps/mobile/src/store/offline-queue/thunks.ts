@@ -1,9 +1,18 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
-import { OFFLINE } from "@/lib/api/failure";
+import { type Failure, OFFLINE } from "@/lib/api/failure";
+import { selectIsOnline } from "@/store/network";
+import { saveState } from "@/store/storage/thunks";
 import type { AppThunk } from "@/store/types";
 import { type QueuedWrite, selectWaitingWrites, writeQueued } from "./slice";
 
+const STILL_SYNCING: Failure = {
+  status: null,
+  reason: "still_syncing",
+  message: "Your latest changes have not reached Copita yet. Try again soon.",
+};
+
+/** The change shows at once. Resolves when it is stored on the phone, without waiting for the server. */
 export function queueWrite(write: Omit<QueuedWrite, "id">): AppThunk {
   return joinQueue({ ...write, id: randomUUID() });
 }
@@ -12,6 +21,7 @@ export function queueWrite(write: Omit<QueuedWrite, "id">): AppThunk {
 export function joinQueue(write: QueuedWrite): AppThunk {
   return async (dispatch, _, { sendWaiting }) => {
     dispatch(writeQueued(write));
+    await dispatch(saveState());
     void sendWaiting();
   };
 }
@@ -31,7 +41,8 @@ export function loadBetweenWrites<Reply>(
   return async (dispatch, getState, { callServer, sendWaiting }) => {
     await sendWaiting();
     const waiting = selectWaitingWrites(getState());
-    if (waiting.length > 0) throw OFFLINE;
+    if (waiting.length > 0)
+      throw selectIsOnline(getState()) ? STILL_SYNCING : OFFLINE;
 
     const reply = await callServer<Reply>({ url });
     if (selectWaitingWrites(getState()) !== waiting)
