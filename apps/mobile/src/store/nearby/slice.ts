@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { City } from "@/lib/nearby/city";
+import type { City } from "@/lib/nearby/cities";
 
 interface NearbyState {
   /** Whether scans and reviews carry a position. */
