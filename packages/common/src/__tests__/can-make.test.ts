@@ -3,8 +3,8 @@ import { describe, expect, test } from "vitest";
 import {
   bestPurchase,
   missingFor,
+  recipesUsing,
   takeStock,
-  usesBottle,
 } from "../cocktails/can-make";
 import { INGREDIENTS, lineageOf } from "../cocktails/ingredients";
 
@@ -67,14 +67,17 @@ test("an open bottle is used before a sealed one", () => {
   expect(takeStock([], [gin(), open]).get("gin")?.bottle).toBe(open);
 });
 
-test("a bottle goes into recipes for its parent, and not those for its sibling", () => {
-  const bourbon = { name: "Test", type: "bourbon", style: null };
+test("bourbon goes into whisky recipes but not rye ones, the nearest to ready first", () => {
+  const recipes = [
+    recipe("bourbon", "mint"),
+    recipe("rye whiskey"),
+    recipe("whisky"),
+  ];
 
-  expect(
-    [recipe("whisky"), recipe("rye whiskey")].map((cocktail) =>
-      usesBottle(cocktail, bourbon),
-    ),
-  ).toEqual([true, false]);
+  expect(recipesUsing("bourbon", recipes, takeStock([], []))).toEqual([
+    recipe("whisky"),
+    recipe("bourbon", "mint"),
+  ]);
 });
 
 describe("for any recipes and pantry", () => {

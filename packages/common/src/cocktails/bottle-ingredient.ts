@@ -4,7 +4,7 @@ import type { StyleOf } from "../styles";
 import { isIngredient } from "./ingredients";
 import type { Ingredient } from "./shelves";
 
-export type BottleFacts = Pick<
+type BottleFacts = Pick<
   SpiritFacts,
   "name" | "type" | "style" | "country" | "region"
 >;

@@ -1,7 +1,7 @@
 import type { CellarItem } from "@copita/validators/cellar";
 import type { Cocktail, RecipeLine } from "@copita/validators/cocktail";
 import { isOwned } from "../bottle";
-import { type BottleFacts, ingredientOf } from "./bottle-ingredient";
+import { ingredientOf } from "./bottle-ingredient";
 import { lineageOf } from "./ingredients";
 
 const ALWAYS_AT_HAND = ["ice", "water", "hot water"];
@@ -15,7 +15,7 @@ export interface Supply {
 /** Each ingredient that the member can supply, and what with. */
 export type Stock = ReadonlyMap<string, Supply>;
 
-export interface Purchase {
+interface Purchase {
   ingredient: string;
   unlocks: Cocktail[];
 }
@@ -81,13 +81,21 @@ export function bestPurchase(
   )[0];
 }
 
-export function usesBottle(
-  { ingredients }: Cocktail,
-  bottle: BottleFacts,
-): boolean {
-  const ingredient = ingredientOf(bottle);
-  const supplied = ingredient ? lineageOf(ingredient) : [];
-  return ingredients.some(({ name }) => supplied.includes(name));
+/** The recipes that an ingredient goes into, those with the least to buy first. */
+export function recipesUsing(
+  ingredient: string,
+  cocktails: readonly Cocktail[],
+  stock: Stock,
+): Cocktail[] {
+  const supplied = lineageOf(ingredient);
+  return cocktails
+    .filter(({ ingredients }) =>
+      ingredients.some(({ name }) => supplied.includes(name)),
+    )
+    .sort(
+      (left, right) =>
+        missingFor(left, stock).length - missingFor(right, stock).length,
+    );
 }
 
 function supplyFrom(bottle: CellarItem): Supply[] {

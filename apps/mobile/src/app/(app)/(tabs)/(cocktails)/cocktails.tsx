@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { TabScreen } from "@/components/Screen";
-
-export default function Cocktails(): ReactElement {
-  return <TabScreen title="Cocktails">{null}</TabScreen>;
-}
+export { CocktailsScreen as default } from "@/components/cocktail/CocktailsScreen";

@@ -1,0 +1,1 @@
+export { SpiritCocktailsScreen as default } from "@/components/cocktail/SpiritCocktailsScreen";
