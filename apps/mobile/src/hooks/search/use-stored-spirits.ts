@@ -5,12 +5,16 @@ import { useMemo } from "react";
 import { createFuzzySearch } from "@/lib/fuzzy-search";
 import { selectCellarItems } from "@/store/cellar/selectors";
 import { useAppSelector } from "@/store/hooks";
+import { selectMyReviews } from "@/store/reviews/selectors";
 import { selectViewedSpirits } from "@/store/viewed-spirits/slice";
 
 const selectSearch = createSelector(
-  [selectViewedSpirits, selectCellarItems],
-  (viewed, cellar) => {
-    const spirits = [...viewed, ...cellar.map(({ spirit }) => spirit)];
+  [selectViewedSpirits, selectCellarItems, selectMyReviews],
+  (viewed, cellar, reviews) => {
+    const spirits = [
+      ...viewed,
+      ...[...cellar, ...reviews].map(({ spirit }) => spirit),
+    ];
     const spiritsById = new Map(spirits.map((spirit) => [spirit.id, spirit]));
     return createFuzzySearch([...spiritsById.values()], (spirit) =>
       [spirit.name, describeKind(spirit), spirit.region, spirit.producer].join(
@@ -20,7 +24,7 @@ const selectSearch = createSelector(
   },
 );
 
-/** The spirits that the member has viewed or keeps in their cellar, narrowed by `text`. */
+/** The spirits that the member has viewed, reviewed or put in their cellar, narrowed by `text`. */
 export function useStoredSpirits(text: string): SpiritSummary[] {
   const search = useAppSelector(selectSearch);
   return useMemo(() => search(text), [search, text]);
