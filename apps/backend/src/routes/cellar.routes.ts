@@ -7,6 +7,7 @@ import {
 import { idParamsSchema } from "@copita/validators/fields";
 import { listOf } from "@copita/validators/page";
 import { createRoute } from "@hono/zod-openapi";
+import { compress } from "hono/compress";
 import { readItems } from "@/controllers/cellar-items";
 import { addItem, deleteItem, editItem } from "@/controllers/cellar.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
@@ -18,6 +19,8 @@ const list = createRoute({
   method: "get",
   path: "/cellar",
   summary: "The member's whole collection and wishlist",
+  // A large cellar is megabytes of JSON, and phones read it on each return to the app.
+  middleware: compress(),
   responses: answers(listOf(cellarItemSchema)),
 });
 

@@ -8,6 +8,7 @@ import { connectivityChanged, selectIsOnline } from "./network";
 import { selectCanSend } from "./offline-queue/can-send";
 import { writeAccepted, writeRefused } from "./offline-queue/slice";
 import { sendQueuedWrites } from "./offline-queue/thunks";
+import { isReviewWriteAccepted } from "./reviews/slice";
 import type { RootState } from "./root-reducer";
 import { selectToken } from "./session/slice";
 import { restoreSession } from "./session/thunks";
@@ -62,6 +63,21 @@ export function createReactions({ connectivity }: DeviceServices): Middleware {
       selectIsOnline(state) && !selectIsOnline(before),
     effect: (_, { dispatch }) => {
       dispatch(baseApi.internalActions.onOnline());
+    },
+  });
+
+  // A review changes its spirit's averages, wherever they show.
+  startListening({
+    predicate: isReviewWriteAccepted,
+    effect: (_, { dispatch }) => {
+      dispatch(
+        baseApi.util.invalidateTags([
+          "Spirit",
+          "Reviews",
+          "Catalog",
+          "Members",
+        ]),
+      );
     },
   });
 

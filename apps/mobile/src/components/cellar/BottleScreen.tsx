@@ -31,7 +31,15 @@ function BottlePage({ item }: { item: CellarItem }): ReactElement {
       {item.isReserved && (
         <Banner
           icon="gift-outline"
-          message="Reserved for a gift. It stays as it is until the gift is accepted, declined or cancelled."
+          message="Reserved for a gift. It stays as it is until the gift is answered or cancelled."
+          action={
+            <Button
+              isCompact
+              kind="plain"
+              label="See gift"
+              onPress={() => router.push("/gift-inbox?box=sent")}
+            />
+          }
         />
       )}
       <Page>

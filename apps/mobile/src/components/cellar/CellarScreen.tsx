@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { z } from "zod";
+import { ReceivedGifts } from "@/components/gift/ReceivedGifts";
 import { TabScreen } from "@/components/Screen";
 import { Segments } from "@/components/Segments";
 import { SyncBanner } from "@/components/sync/SyncBanner";
@@ -34,7 +35,9 @@ export function CellarScreen(): ReactElement {
         onChoose={show}
       />
       <SyncBanner />
-      {segment !== "gifts" && (
+      {segment === "gifts" ? (
+        <ReceivedGifts />
+      ) : (
         <BottleList
           segment={segment}
           onShowCollection={() => show("collection")}
