@@ -34,6 +34,9 @@ function project(platform, folders) {
       "^@/(.*)$": "<rootDir>/src/$1",
       // The compiled build touches every export of react-native, native ones included.
       "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+      // Metro takes the source too. Only there can Babel find the worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
       // The Node build, which can reach the real server from here.
       "^axios$": require.resolve("axios"),
     },

@@ -10,11 +10,13 @@ const OTHER_NAMES: Record<string, string> = {
   NL: "Holland",
 };
 
-const COUNTRIES: Choice[] = COUNTRY_CODES.map((code) => ({
-  value: code,
-  label: countryName(code),
-  keywords: OTHER_NAMES[code],
-})).sort((a, b) => (a.label < b.label ? -1 : 1));
+export function countryChoice(code: string): Choice {
+  return { value: code, label: countryName(code), keywords: OTHER_NAMES[code] };
+}
+
+const COUNTRIES = COUNTRY_CODES.map(countryChoice).sort((a, b) =>
+  a.label < b.label ? -1 : 1,
+);
 const COUNTRIES_OR_NONE: Choice[] = [
   { value: "", label: "Not known" },
   ...COUNTRIES,

@@ -14,7 +14,7 @@ export function restoreSession(): AppThunk {
 }
 
 export function verifyCode(body: VerifyRequest): AppThunk<SignIn> {
-  return async (dispatch, getState, { device, callServer }) => {
+  return async (dispatch, getState, { device, callServer, storage }) => {
     const reply = await callServer<SignIn>({
       method: "POST",
       url: "/auth/verify",
@@ -22,6 +22,8 @@ export function verifyCode(body: VerifyRequest): AppThunk<SignIn> {
     });
     if (reply.user.id !== selectUser(getState())?.id) device.files.discardAll();
     dispatch(signedIn(reply));
+    // First, or a restart could pair this token with the last member's queue.
+    await storage.save(getState);
     await device.tokenStore.save(reply.token);
     return reply;
   };
