@@ -82,6 +82,7 @@ export function BackButton(): ReactElement {
 const styles = StyleSheet.create({
   tabHeader: {
     minHeight: 72,
+    alignContent: "center",
     paddingHorizontal: SPACE.edge,
     paddingVertical: SPACE.md,
   },

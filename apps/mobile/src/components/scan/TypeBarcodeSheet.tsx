@@ -44,7 +44,7 @@ export function TypeBarcodeSheet({
             label="Barcode number"
             hint="Every digit under the bars, the outer ones too."
             inputMode="numeric"
-            autoFocus
+
             onSubmitEditing={submission.submit}
           />
         )}

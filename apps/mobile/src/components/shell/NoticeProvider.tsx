@@ -5,17 +5,17 @@ import {
   useCallback,
   useState,
 } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import {
   type NoticeAction,
   NoticeContext,
   type ShowNotice,
 } from "@/contexts/notices";
+import { RADIUS } from "@/styles/layout";
 
 const READING_MS = 3500;
 const DECIDING_MS = 7000;
-const ABOVE_TAB_BAR = { bottom: 68 };
 
 interface Notice {
   id: string;
@@ -51,7 +51,8 @@ export function NoticeProvider({
               waiting.filter((notice) => notice !== current),
             )
           }
-          wrapperStyle={ABOVE_TAB_BAR}
+          wrapperStyle={styles.aboveTabBar}
+          style={styles.snackbar}
         >
           {current.message}
         </Snackbar>
@@ -67,3 +68,8 @@ function withNotice(waiting: Notice[], notice: Notice): Notice[] {
     ? waiting
     : [...waiting, notice];
 }
+
+const styles = StyleSheet.create({
+  aboveTabBar: { bottom: 68 },
+  snackbar: { borderRadius: RADIUS.control },
+});
