@@ -1,3 +1,4 @@
+import type { Page } from "playwright-core";
 import { MEMBER_LOGIN } from "../../backend/demo/logins";
 import type { Tour } from "../tour";
 
@@ -9,6 +10,8 @@ export async function walk(tour: Tour): Promise<void> {
   await walkLists(tour);
   await walkBottle(tour);
   await walkOffline(tour);
+  await swipeSecondRow(tour.page);
+  await tour.shoot("cellar-swipe");
 }
 
 async function walkLists({ page, tap, shoot }: Tour): Promise<void> {
@@ -26,14 +29,20 @@ async function walkLists({ page, tap, shoot }: Tour): Promise<void> {
   await shoot("cellar-wishlist");
 
   await tap("Open", "tab");
-  await page
-    .getByText(/pours left/)
-    .nth(1)
-    .hover();
-  await page.mouse.down();
-  await page.mouse.move(10, 400, { steps: 12 });
-  await page.mouse.up();
   await shoot("cellar-open");
+}
+
+// From the row's margin, because a browser takes a drag that stays on one button for a click.
+async function swipeSecondRow(page: Page): Promise<void> {
+  const pour = page.getByRole("button", { name: /^Log pour/ }).nth(1);
+  await pour.hover();
+  const box = await pour.boundingBox();
+  if (!box) throw new Error("There is no second open bottle");
+
+  await page.mouse.move(box.x + box.width + 8, box.y);
+  await page.mouse.down();
+  await page.mouse.move(0, box.y, { steps: 12 });
+  await page.mouse.up();
 }
 
 async function walkBottle({ page, tap, shoot }: Tour): Promise<void> {
@@ -62,4 +71,5 @@ async function walkOffline({ page, tap, shoot }: Tour): Promise<void> {
   await shoot("sync-waiting");
   await tap(/^Discard: Pour/);
   await tap("Discard");
+  await tap("Back");
 }

@@ -4,6 +4,7 @@ import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { SwitchRow } from "@/components/MenuRow";
 import { Sheet } from "@/components/Sheet";
+import { Caption } from "@/components/Text";
 import { type Arrangement, ORDERS } from "@/lib/cellar/arrange";
 import { layout } from "@/styles/layout";
 
@@ -22,6 +23,7 @@ export function ArrangeSheet({
 }: ArrangeSheetProps): ReactElement {
   return (
     <Sheet title="Sort and filter" onClose={onClose}>
+      <Caption variant="labelMedium">Sort by</Caption>
       <View role="radiogroup" aria-label="Sort by" style={layout.wrappingRow}>
         {Object.values(ORDERS).map((order) => (
           <Chip

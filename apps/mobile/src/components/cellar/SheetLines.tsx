@@ -29,4 +29,4 @@ export function AmountProblem({ children }: LineProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ closeUnderTitle: { marginTop: -SPACE.md } });
+const styles = StyleSheet.create({ closeUnderTitle: { marginTop: -SPACE.sm } });

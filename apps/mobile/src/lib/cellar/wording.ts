@@ -16,6 +16,11 @@ export function formatPrice(price: number): string {
 
 /** "660 of 700 ml · 16 pours left", or only the size of a wish. */
 export function describeLevel(item: CellarItem, unit: VolumeUnit): string {
+  // A narrow row wraps the line, but never between a number and what it counts.
+  return levelInWords(item, unit).replace(/(\d) /g, "$1\u00a0");
+}
+
+function levelInWords(item: CellarItem, unit: VolumeUnit): string {
   const size = formatVolume(item.bottleMl, unit);
   if (item.list === "wishlist") return size;
   if (item.state === "finished") return `Finished · 0 of ${size}`;
