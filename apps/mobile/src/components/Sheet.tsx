@@ -4,6 +4,7 @@ import { Keyboard, Pressable, StyleSheet } from "react-native";
 import { Portal, useTheme } from "react-native-paper";
 import Animated, { Easing, FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useNotices } from "@/contexts/notices";
 import { useBackButton } from "@/hooks/use-back-button";
 import { layout, MOTION_MS, RADIUS, SPACE } from "@/styles/layout";
 import { Heading } from "./Text";
@@ -28,9 +29,13 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const notices = useNotices();
   useBackButton(onClose);
-  // A keyboard left open by the screen behind would cover the sheet.
-  useEffect(() => Keyboard.dismiss(), []);
+  // A keyboard or snackbar left by the screen behind would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+    notices.clear();
+  }, [notices]);
 
   return (
     <Portal>

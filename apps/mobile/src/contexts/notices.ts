@@ -5,13 +5,20 @@ export interface NoticeAction {
   onPress: () => void;
 }
 
-export type ShowNotice = (message: string, action?: NoticeAction) => void;
+export interface Notices {
+  /** Shows a line in the snackbar. */
+  show: (message: string, action?: NoticeAction) => void;
+  clear: () => void;
+}
 
-export const NoticeContext = createContext<ShowNotice | null>(null);
+export const NoticeContext = createContext<Notices | null>(null);
 
-/** Shows a line in the snackbar. */
-export function useNotice(): ShowNotice {
-  const showNotice = use(NoticeContext);
-  if (!showNotice) throw new Error("useNotice needs a NoticeProvider above it");
-  return showNotice;
+export function useNotices(): Notices {
+  const notices = use(NoticeContext);
+  if (!notices) throw new Error("Notices need a NoticeProvider above them");
+  return notices;
+}
+
+export function useNotice(): Notices["show"] {
+  return useNotices().show;
 }

@@ -1,16 +1,11 @@
 import { nanoid } from "@reduxjs/toolkit";
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useState,
-} from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import {
   type NoticeAction,
   NoticeContext,
-  type ShowNotice,
+  type Notices,
 } from "@/contexts/notices";
 import { RADIUS } from "@/styles/layout";
 
@@ -31,14 +26,20 @@ export function NoticeProvider({
   const [notices, setNotices] = useState<Notice[]>([]);
   const [current] = notices;
 
-  const showNotice = useCallback<ShowNotice>((message, action) => {
-    const notice = { id: nanoid(), message, action };
-    setNotices((waiting) => withNotice(waiting, notice));
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const controls = useMemo<Notices>(
+    () => ({
+      show(message, action) {
+        const notice = { id: nanoid(), message, action };
+        setNotices((waiting) => withNotice(waiting, notice));
+        AccessibilityInfo.announceForAccessibility(message);
+      },
+      clear: () => setNotices([]),
+    }),
+    [],
+  );
 
   return (
-    <NoticeContext value={showNotice}>
+    <NoticeContext value={controls}>
       {children}
       {current && (
         <Snackbar
