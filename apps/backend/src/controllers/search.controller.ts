@@ -13,7 +13,7 @@ import {
   readSpiritPage,
   topMatchesOf,
 } from "@/search/spirit-pages";
-import { hasTerms } from "@/search/tsquery";
+import { hasTerms, startOf } from "@/search/tsquery";
 import { readUser } from "./users.controller";
 
 const LONGEST_BROAD_TEXT = 3;
@@ -52,7 +52,8 @@ async function searchFor(
   // When the best-known bottles alone fill the page, thousands of other matches need no sorting.
   if (search.sort === "popularity" && isBroad(words.join(" "))) {
     const ranks = ranksFor(search.sort, typed, search.taste);
-    const top = await readSpiritPage(db, topMatchesOf(typed), ranks, search);
+    const rows = topMatchesOf(typed, search.limit + 1);
+    const top = await readSpiritPage(db, rows, ranks, search);
     if (top.nextCursor) return top;
   }
 
@@ -64,8 +65,7 @@ async function searchFor(
     return found;
   if (await seemsSpelledRight(db, typed)) return found;
 
-  const mistyped = await readAsMistyped(db, words);
-  return readMatches(db, [...typed, ...mistyped], search);
+  return readMatches(db, await readAsMistyped(db, words), search);
 }
 
 function isBroad(text: string): boolean {
@@ -85,15 +85,15 @@ function readMatches(
 }
 
 /**
- * A mistake can match a few obscure bottles by chance, as "bullet" for Bulleit does.
+ * A mistake can match a few obscure bottles by chance, as "bullet bourbon" does.
  * This asks the whole catalog, since words that only a filter rules out are no mistake.
  */
 async function seemsSpelledRight(db: Db, typed: Readings): Promise<boolean> {
-  const [exactName] = typed;
+  const beginsName = hasTerms(startOf(typed.exactName));
   const { rows } = await sql`
     SELECT FROM (${matchesOf(typed)}) AS spirits
     HAVING count(*) > ${MOST_CHANCE_MATCHES}
-      OR bool_or(popularity >= ${WELL_KNOWN_POPULARITY} OR ${hasTerms(exactName)})
+      OR bool_or(popularity >= ${WELL_KNOWN_POPULARITY} OR ${beginsName})
   `.execute(db);
   return rows.length > 0;
 }

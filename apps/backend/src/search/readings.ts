@@ -4,38 +4,72 @@ import { findCorrections } from "./corrections";
 import { MARK } from "./search-columns";
 import { allOf, anyOf, startOf } from "./tsquery";
 
-const SHORTEST_HALF = 3;
+// Fewer letters than this begin too many terms to mean anything.
+const SHORTEST_PART = 3;
 
-/** The ways to understand a search, as tsqueries, from the closest to the loosest. */
-export type Readings = [exactName: string, byName: string, ...looser: string[]];
+/** The ways to understand a search, as tsqueries. */
+export interface Readings {
+  exactName: string;
+  byName: string;
+  /** The readings that rank below those two, closest first. */
+  looser: string[];
+  /** Finds all that the others do, and more. What only it finds ranks last. */
+  widest: string;
+  /** What the index is asked for: wider still, but quick to look up. */
+  lookup: string;
+}
 
 /** Takes the words as they were typed, apart from their order and spacing. */
 export function readAsTyped(words: string[]): Readings {
   const exactName = MARK.wholeName + words.join("");
-  const everyWord = allOf(
-    words.map((word, index) => anyOf(spellingsOf(word, index, words))),
+  const inName = words.map((word, index) =>
+    anyOf(spellingsOf(word, index, words)),
   );
+  const byName = anyOf([startOf(exactName), allOf(inName)]);
   const byProducer = allOf(words.map((word) => MARK.producer + word));
-  return [exactName, anyOf([startOf(exactName), everyWord]), byProducer];
+  return {
+    exactName,
+    byName,
+    looser: [],
+    widest: anyOf([byName, byProducer]),
+    lookup: anyOf([startOf(exactName), lookupFor(words, inName), byProducer]),
+  };
 }
 
-/** Supposes a mistake: first a slip in a word of the name, then a looser likeness to any term. */
+/** Also supposes a mistake: first a slip in a word of the name, then a looser likeness to any term. */
 export async function readAsMistyped(
   db: Db,
   words: string[],
-): Promise<string[]> {
+): Promise<Readings> {
   const inName = [];
   const inAnyTerm = [];
   for (const [index, word] of words.entries()) {
     const { slips, soundAlikes } = await findCorrections(db, word);
     const nameWords = [...spellingsOf(word, index, words), ...slips];
-    const guesses = [isNumberWord(word) ? word : startOf(word), ...slips];
+    const guesses = [
+      word.length < SHORTEST_PART ? word : startOf(word),
+      ...slips,
+    ];
     inName.push(anyOf(nameWords));
     inAnyTerm.push(
       anyOf([...nameWords, ...soundAlikes, ...guesses.flatMap(withEachMark)]),
     );
   }
-  return [allOf(inName), allOf(inAnyTerm)];
+
+  const typed = readAsTyped(words);
+  return {
+    ...typed,
+    looser: [typed.widest, allOf(inName)],
+    widest: anyOf([startOf(typed.exactName), allOf(inAnyTerm)]),
+    lookup: anyOf([startOf(typed.exactName), lookupFor(words, inAnyTerm)]),
+  };
+}
+
+/** A first word of some length is usually the brand, which has far fewer entries than "reserve" or a half-typed "s". */
+function lookupFor([first = ""]: string[], wordQueries: string[]): string {
+  return allOf(
+    first.length > SHORTEST_PART ? wordQueries.slice(0, 1) : wordQueries,
+  );
 }
 
 function spellingsOf(word: string, index: number, words: string[]): string[] {
@@ -55,7 +89,7 @@ function spellingsOf(word: string, index: number, words: string[]): string[] {
 function splitsOf(word: string): string[] {
   const letters = [...word];
   const splits = [];
-  for (let cut = SHORTEST_HALF; cut <= letters.length - SHORTEST_HALF; cut++) {
+  for (let cut = SHORTEST_PART; cut <= letters.length - SHORTEST_PART; cut++) {
     const first = letters.slice(0, cut).join("");
     splits.push(allOf([first, startOf(word.slice(first.length))]));
   }

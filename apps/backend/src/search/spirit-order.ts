@@ -34,9 +34,9 @@ export function ranksFor(
   }
 }
 
-function closestOf(readings: Readings): Rank {
-  const cases = readings.map(
+function closestOf({ exactName, byName, looser }: Readings): Rank {
+  const cases = [exactName, byName, ...looser].map(
     (reading, index) => sql`WHEN ${hasTerms(reading)} THEN ${sql.lit(index)}`,
   );
-  return sql`(CASE ${sql.join(cases, sql` `)} END)::float8`;
+  return sql`(CASE ${sql.join(cases, sql` `)} ELSE ${sql.lit(cases.length)} END)::float8`;
 }

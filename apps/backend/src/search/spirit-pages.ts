@@ -16,28 +16,32 @@ import { SPIRIT_SUMMARY_COLUMNS } from "@/controllers/spirits.controller";
 import type { Db, Tables } from "@/schema/tables";
 import type { Readings } from "./readings";
 import { BEST_KNOWN, type Rank } from "./spirit-order";
-import { anyOf, hasTerms } from "./tsquery";
+import { hasTerms } from "./tsquery";
 
-const BEST_KNOWN_COUNT = 1000;
+const BEST_KNOWN_COUNT = 2500;
 
 type SpiritRow = Selectable<Tables["spirits"]>;
 type SpiritRows = RawBuilder<SpiritRow>;
 
 export const ACTIVE_SPIRITS: SpiritRows = sql`SELECT * FROM spirits WHERE status = 'active'`;
 
-export function matchesOf(readings: string[]): SpiritRows {
-  return sql`${ACTIVE_SPIRITS} AND ${hasTerms(anyOf(readings))}`;
+export function matchesOf({ lookup, widest }: Readings): SpiritRows {
+  // IS TRUE keeps the second test away from the index.
+  return sql`${ACTIVE_SPIRITS} AND ${hasTerms(lookup)} AND ${hasTerms(widest)} IS TRUE`;
 }
 
-/** The head of a search's results: any exact name, then the best-known bottles that match by name. */
-export function topMatchesOf([exactName, byName]: Readings): SpiritRows {
-  return sql`
-    ${matchesOf([exactName])}
-    UNION ALL
-    SELECT * FROM (
-      ${ACTIVE_SPIRITS} ORDER BY ${BEST_KNOWN}, "searchText", id LIMIT ${sql.lit(BEST_KNOWN_COUNT)}
-    ) AS spirits
-    WHERE ${hasTerms(byName)} AND NOT ${hasTerms(exactName)}`;
+/** The head of a search's results: any exact name, and the first `count` matches among the best-known bottles. */
+export function topMatchesOf(
+  { exactName, byName }: Readings,
+  count: number,
+): SpiritRows {
+  const bestKnown = sql`
+    SELECT *, ${BEST_KNOWN} AS rank FROM (${ACTIVE_SPIRITS}) AS spirits
+    ORDER BY rank, "searchText", id LIMIT ${sql.lit(BEST_KNOWN_COUNT)}`;
+  const firstMatches = sql`
+    SELECT id FROM (${bestKnown}) AS spirits WHERE ${hasTerms(byName)}
+    ORDER BY rank, "searchText", id LIMIT ${count}`;
+  return sql`${ACTIVE_SPIRITS} AND (${hasTerms(exactName)} OR id = ANY(ARRAY(${firstMatches})))`;
 }
 
 /** One page of the `rows` that pass the filters, sorted by `ranks` and then by name. */

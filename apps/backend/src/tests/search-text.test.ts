@@ -129,6 +129,17 @@ describe("results", () => {
     ]);
   });
 
+  test("for a few letters start with an exact name too", async ({
+    api,
+    member,
+  }) => {
+    for (const name of ["Tester Gold", "Tester Rye"])
+      await addSpirit(api, { name, popularity: 90 });
+    await addSpirit(api, { name: "Tes", popularity: 0 });
+
+    expect(await namesListed(member, { q: "tes", limit: 1 })).toEqual(["Tes"]);
+  });
+
   test("put a name before a producer", async ({ api, member }) => {
     await addSpirit(api, {
       name: "Firewater",
@@ -160,11 +171,11 @@ describe("results", () => {
     api,
     member,
   }) => {
-    await addSpirit(api, { name: "Gray Tester Gold", popularity: 0 });
+    await addSpirit(api, { name: "Old Gray Tester", popularity: 0 });
     await addSpirit(api, { name: "Grey Tester", popularity: 90 });
 
     expect(await namesListed(member, { q: "gray tester" })).toEqual([
-      "Gray Tester Gold",
+      "Old Gray Tester",
       "Grey Tester",
     ]);
   });

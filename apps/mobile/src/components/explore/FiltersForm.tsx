@@ -1,7 +1,7 @@
-import { countryName } from "@copita/common/countries";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
+import { countryChoice } from "@/components/form/CountryInput";
 import { useTaskForm } from "@/components/form/use-task-form";
 import { TYPE_CHOICES } from "@/components/spirit/type-choices";
 import { useOriginsQuery } from "@/lib/api/catalog";
@@ -27,10 +27,9 @@ export function FiltersForm({
   onApply,
 }: FiltersFormProps): ReactElement {
   const origins = useOriginsQuery();
-  const countries = (origins.data?.items ?? []).map(({ country }) => ({
-    value: country,
-    label: countryName(country),
-  }));
+  const countries = (origins.data?.items ?? []).map(({ country }) =>
+    countryChoice(country),
+  );
   const { form, submission } = useTaskForm({
     schema: filterChoicesSchema,
     initialValues: applied,
