@@ -69,7 +69,8 @@ function findByName(
   text: string,
 ): Promise<MemberName[]> {
   // Folding takes out all punctuation, and LIKE's wildcards with it.
-  const wanted = sql`"foldName"(${text})`;
+  // As a subquery it runs once, and not for every row.
+  const wanted = sql`(SELECT "foldName"(${text}))`;
   return recipientsOpenTo(db, giverId)
     .where(
       sql<SqlBool>`trim(${wanted}) <> '' AND "searchName" LIKE '%' || ${wanted} || '%'`,
