@@ -14,7 +14,7 @@ export function NotificationOffer(): ReactElement | null {
   return (
     <Banner
       icon="bell-outline"
-      message="Get notified of gifts"
+      message="Get notified of gifts while Copita is open"
       action={
         <Button
           kind="plain"

@@ -88,7 +88,7 @@ function renderRow({ item }: { item: Row }): ReactElement {
     );
 
   return (
-    <SpiritRow spirit={item.spirit}>
+    <SpiritRow spirit={item.spirit} aside={null}>
       <Caption>{formatDay(item.createdAt)}</Caption>
       {item.message !== null && (
         <Caption colour="onSurface">“{item.message}”</Caption>

@@ -15,6 +15,10 @@ import { Caption } from "@/components/Text";
 import { useNotice } from "@/contexts/notices";
 import { useGiftSending } from "@/hooks/gifts/use-gift-sending";
 import { useGiftPickQuery } from "@/lib/api/gift-recipients";
+import { describeLevel } from "@/lib/cellar/wording";
+import { selectCellarItem } from "@/store/cellar/selectors";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnit } from "@/store/settings";
 import { layout } from "@/styles/layout";
 import { MemberLine } from "./MemberLine";
 import { OfflineStrip } from "./OfflineStrip";
@@ -35,6 +39,10 @@ export function SendStep({
 }: SendStepProps): ReactElement {
   const showNotice = useNotice();
   const sendGift = useGiftSending();
+  const unit = useAppSelector(selectUnit);
+  const bottle = useAppSelector((state) =>
+    cellarItemId ? selectCellarItem(state, cellarItemId) : undefined,
+  );
   const query = useGiftPickQuery({ id: recipient.id, spiritId });
   const { form, submission } = useTaskForm({
     schema: giftNoteSchema,
@@ -67,7 +75,9 @@ export function SendStep({
                     : "Your own cellar stays as it is"
                 }
               />
-              <PickRow pick={pick} onPress={onChangeBottle} />
+              <PickRow pick={pick} onPress={onChangeBottle}>
+                {bottle && <Caption>{describeLevel(bottle, unit)}</Caption>}
+              </PickRow>
               <Button
                 kind="plain"
                 label="Choose another bottle"
