@@ -2,7 +2,8 @@ import type { Db } from "@/schema/tables";
 import type { TextLine } from "./label-reading";
 import { buildCatalogIndex, type CatalogIndex } from "./matching/catalog-index";
 import { mapInTurns } from "./matching/map-in-turns";
-import { matchText } from "./matching/match-text";
+import { matchLabel } from "./matching/match-label";
+import { matchName } from "./matching/match-name";
 
 export interface SpiritMatch {
   spiritId: string;
@@ -37,14 +38,11 @@ export function createCatalogMatcher(db: Db): CatalogMatcher {
 
   return {
     async matchLabel(lines) {
-      return matchText(
-        await currentIndex(),
-        lines.map(({ text }) => text).join(" "),
-      );
+      return matchLabel(await currentIndex(), lines);
     },
     async matchNames(names) {
       const index = await currentIndex();
-      return mapInTurns(names, (name) => matchText(index, name));
+      return mapInTurns(names, (name) => matchName(index, name));
     },
   };
 }
@@ -52,8 +50,20 @@ export function createCatalogMatcher(db: Db): CatalogMatcher {
 async function loadIndex(db: Db): Promise<CatalogIndex> {
   const spirits = await db
     .selectFrom("spirits")
-    .select(["id", "name"])
+    .select([
+      "id",
+      "name",
+      "type",
+      "style",
+      "producer",
+      "region",
+      "abvPct",
+      "ageYears",
+      "popularity",
+    ])
     .where("status", "=", "active")
+    .orderBy("popularity", "desc")
+    .orderBy("searchText")
     .execute();
   return buildCatalogIndex(spirits);
 }

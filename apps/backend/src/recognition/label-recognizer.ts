@@ -1,12 +1,24 @@
 import { extname } from "node:path";
+import { sureCandidate } from "@copita/common/candidates";
+import sharp from "sharp";
 import type { CatalogMatcher } from "./catalog-matcher";
+import {
+  isLegible,
+  type LabelReading,
+  letterCount,
+  type ReadLabel,
+} from "./label-reading";
+import { sum } from "./matching/sum";
 import { startReaderPool } from "./reader-pool";
-import type { Recognizer } from "./recognizer";
+import type { Recognition, Recognizer } from "./recognizer";
 
-/** Far more than a full queue needs, so only a stuck worker reaches it. */
+/** Far more than a full pool needs, so only a stuck worker reaches it. */
 const TIME_LIMIT_MS = 20_000;
 
-/** The worker lies beside this module: as source in development, as its own bundle in a build. */
+/** About a brand and a kind of spirit. With fewer, a better photo is likely to help. */
+const ENOUGH_LETTERS = 12;
+
+/** It lies beside this module: as source in development, and as its own bundle in a build. */
 const WORKER_FILE = new URL(
   `label-worker${extname(import.meta.url)}`,
   import.meta.url,
@@ -30,13 +42,43 @@ export async function startLabelRecognizer({
     workers,
     timeLimitMs: TIME_LIMIT_MS,
   });
+  const scan = (jpeg: Buffer): Promise<Recognition> =>
+    pool.admit((read) => recognize(matcher, read, jpeg));
 
+  // Loads the models and the catalog, so that a broken install fails now and no member waits for them.
+  await scan(await blankPhoto());
+  return { recognize: ({ bytes }) => scan(bytes), close: pool.close };
+}
+
+/** A closer look doubles the cost, so it is taken only when a glance leaves doubt. */
+async function recognize(
+  matcher: CatalogMatcher,
+  read: ReadLabel,
+  jpeg: Buffer,
+): Promise<Recognition> {
+  const glance = await read({ jpeg });
+  const atAGlance = await interpret(matcher, glance);
+  if (sureCandidate(atAGlance.matches)) return atAGlance;
+  return interpret(matcher, await read({ jpeg, glance }));
+}
+
+async function interpret(
+  matcher: CatalogMatcher,
+  { lines, barcode }: LabelReading,
+): Promise<Recognition> {
+  const matches = await matcher.matchLabel(lines);
+  const letters = sum(lines.filter(isLegible).map(letterCount));
   return {
-    async recognize({ bytes }) {
-      const { lines, barcode } = await pool.read(bytes);
-      const matches = await matcher.matchLabel(lines);
-      return { matches, barcode, tooLittleText: lines.length === 0 };
-    },
-    close: pool.close,
+    matches,
+    barcode,
+    tooLittleText: matches.length === 0 && letters < ENOUGH_LETTERS,
   };
+}
+
+function blankPhoto(): Promise<Buffer> {
+  return sharp({
+    create: { width: 32, height: 32, channels: 3, background: "white" },
+  })
+    .jpeg()
+    .toBuffer();
 }

@@ -1,9 +1,9 @@
 import { Piscina } from "piscina";
 import { Refusal } from "@/errors";
-import type { LabelReading } from "./label-reading";
+import type { ReadLabel } from "./label-reading";
 
-/** A worker clears this many photos in a few seconds, which is as long as a member will wait. */
-const PHOTOS_PER_WORKER = 8;
+/** A worker clears this many in a few seconds, which is as long as a member will wait. */
+export const SCANS_PER_WORKER = 8;
 const RETRY_AFTER_SECONDS = 3;
 
 interface PoolOptions {
@@ -13,35 +13,41 @@ interface PoolOptions {
 }
 
 export interface ReaderPool {
-  read(jpeg: Uint8Array): Promise<LabelReading>;
+  /** Runs one scan, which may read several times. It is refused at once if the pool is full. */
+  admit<Result>(scan: (read: ReadLabel) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
-/** Reads photos in worker threads. Piscina replaces a worker that crashes or is cut off. */
+/** Reads photos in worker threads, because inference would block the server's own. */
 export function startReaderPool({
   workerFile,
   workers,
   timeLimitMs,
 }: PoolOptions): ReaderPool {
-  const pool = new Piscina<Uint8Array, LabelReading>({
+  const pool = new Piscina({
     filename: workerFile.href,
     execArgv: workerFile.pathname.endsWith(".ts") ? ["--import", "tsx"] : [],
     minThreads: workers,
     maxThreads: workers,
+    stricterFIFO: true,
   });
-  let photosInHand = 0;
+  // Piscina replaces a worker that crashes. If it was idle, the pool also emits "error",
+  // and unheard that ends the process.
+  pool.on("error", () => {});
+  let scansInHand = 0;
 
   return {
-    async read(jpeg) {
-      if (photosInHand >= workers * PHOTOS_PER_WORKER) throw tooBusy();
+    async admit(scan) {
+      // Piscina's own maxQueue does not count tasks that have a signal.
+      if (scansInHand >= workers * SCANS_PER_WORKER) throw tooBusy();
       const signal = AbortSignal.timeout(timeLimitMs);
-      photosInHand++;
+      scansInHand++;
       try {
-        return await pool.run(jpeg, { signal });
+        return await scan((task) => pool.run(task, { signal }));
       } catch (error) {
         throw signal.aborted ? tooSlow() : error;
       } finally {
-        photosInHand--;
+        scansInHand--;
       }
     },
     close: () => pool.close(),

@@ -1,11 +1,23 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { toStoredBarcode } from "@copita/common/barcode";
-import sharp from "sharp";
+import { Image } from "paddleocr";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
+import { cutStrip } from "./cut-strip";
 
-/** zxing scans along rows and columns only, which misses bars that lean by more than about 12°. */
-const TILTS_DEGREES = [0, 45, 22, 67];
+/** zxing reads along rows, so we cut rows in this many directions. One then crosses every bar. */
+const DIRECTIONS = 8;
+
+interface Sweep {
+  rows: number;
+  rowsThatMustAgree: number;
+}
+
+/** Most photos hold no barcode, and a few rows settle that cheaply. */
+const QUICK_SWEEP: Sweep = { rows: 40, rowsThatMustAgree: 1 };
+
+/** One row alone can misread. */
+const CAREFUL_SWEEP: Sweep = { rows: 440, rowsThatMustAgree: 2 };
 
 /** Left alone, zxing would fetch its binary from a CDN. */
 export async function loadBarcodeReader(): Promise<void> {
@@ -20,22 +32,56 @@ export async function loadBarcodeReader(): Promise<void> {
   });
 }
 
-export async function readBarcode(jpeg: Uint8Array): Promise<string | null> {
-  for (const tilt of TILTS_DEGREES) {
-    const { data, info } = await sharp(jpeg)
-      .rotate(tilt, { background: "white" })
-      .ensureAlpha()
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-    const [found] = await readBarcodes(
-      {
-        data: new Uint8ClampedArray(data),
-        width: info.width,
-        height: info.height,
-      },
-      { formats: ["EAN13", "EAN8", "UPCA", "UPCE"], maxNumberOfSymbols: 1 },
-    );
-    if (found) return toStoredBarcode(found.text);
+/** A product barcode that lies at any angle in the photo, as 14 digits. */
+export async function readBarcode(photo: Image): Promise<string | null> {
+  const grey = redChannelOf(photo);
+  for (let direction = 0; direction < DIRECTIONS; direction++) {
+    const angle = (Math.PI * direction) / DIRECTIONS;
+    if (!(await sweep(grey, angle, QUICK_SWEEP))) continue;
+    const barcode = await sweep(grey, angle, CAREFUL_SWEEP);
+    if (barcode) return barcode;
   }
   return null;
+}
+
+async function sweep(
+  photo: Image,
+  angle: number,
+  { rows, rowsThatMustAgree }: Sweep,
+): Promise<string | null> {
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  const wholePhoto = {
+    centreX: photo.width / 2,
+    centreY: photo.height / 2,
+    angle,
+    length: Math.hypot(photo.width * cos, photo.height * sin),
+    height: Math.hypot(photo.width * sin, photo.height * cos),
+  };
+  const cut = cutStrip(photo, wholePhoto, {
+    width: Math.ceil(wholePhoto.length),
+    height: rows,
+  });
+
+  const [found] = await readBarcodes(asPgmFile(cut), {
+    formats: ["EAN13", "EAN8", "UPCA", "UPCE"],
+    minLineCount: rowsThatMustAgree,
+    maxNumberOfSymbols: 1,
+    tryRotate: false,
+    tryDownscale: false,
+  });
+  return found ? toStoredBarcode(found.text) : null;
+}
+
+/** Barcodes are printed to be read in a till's red light. */
+function redChannelOf({ width, height, channels, data }: Image): Image {
+  const red = new Uint8Array(width * height);
+  for (let pixel = 0; pixel < red.length; pixel++)
+    red[pixel] = data[pixel * channels] ?? 0;
+  return new Image(width, height, 1, red);
+}
+
+/** The simplest file of grey pixels. zxing takes bare pixels only in colour, at four times the work. */
+function asPgmFile({ width, height, data }: Image): Uint8Array {
+  return Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), data]);
 }

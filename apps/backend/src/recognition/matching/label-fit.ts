@@ -1,0 +1,83 @@
+import { type Entry, hasWord } from "./catalog-index";
+import type { Clues } from "./label-clues";
+import { sum } from "./sum";
+import {
+  FILLER_WORDS,
+  OTHER_KINDS,
+  RIVAL_KINDS,
+  SPIRIT_KINDS,
+} from "./word-lists";
+import { isOnAnyLabel } from "./words";
+
+/** A producer or a region is shared by a whole range, so it counts for less than the name. */
+const FACT_SHARE = 0.5;
+
+/** A word of the name is usually printed and read, and the brand nearly always. */
+const UNSEEN_WORD_COST = 2.5;
+const UNSEEN_BRAND_COST = 5.5;
+
+/** Labels often leave out "the" or "year old", or print them too small to read. */
+const UNSEEN_FILLER_COST = 0.3;
+
+/** A gin's label rules out the same brand's vodka. Not outright: a whisky can mention rum casks. */
+const WRONG_KIND_COST = 4;
+
+/** For a label that says "lager" or "juice", and names no spirit. */
+const NOT_A_SPIRIT_COST = 6;
+
+/** Only a word that was read this surely may count against a spirit. */
+export const PLAINLY_PRINTED = 0.85;
+
+export interface LabelFit {
+  entry: Entry;
+  /** The weight of the clues that speak for it. */
+  support: number;
+  /** The cost of what its label should say and this one does not. */
+  doubt: number;
+}
+
+export function fitEntries(entries: Entry[], clues: Clues): LabelFit[] {
+  const clashOf = kindClashWith(clues);
+  return entries.map((entry) => ({
+    entry,
+    support: supportFor(entry, clues),
+    doubt: unseenCost(entry, clues) + clashOf(entry),
+  }));
+}
+
+function supportFor({ nameWords, factWords }: Entry, clues: Clues): number {
+  const weightOf = (word: string): number => clues.get(word)?.weight ?? 0;
+  return (
+    sum(nameWords.map(weightOf)) + FACT_SHARE * sum(factWords.map(weightOf))
+  );
+}
+
+const UNSEEN_POWER = 2;
+function unseenCost({ nameWords }: Entry, clues: Clues): number {
+  const brand = nameWords.find((word) => !FILLER_WORDS.has(word));
+  const costOf = (word: string): number => {
+    if (word === brand) return UNSEEN_BRAND_COST;
+    return isOnAnyLabel(word) ? UNSEEN_FILLER_COST : UNSEEN_WORD_COST;
+  };
+  return sum(
+    nameWords.map(
+      (word) =>
+        costOf(word) * (1 - (clues.get(word)?.certainty ?? 0)) ** UNSEEN_POWER,
+    ),
+  );
+}
+
+function kindClashWith(clues: Clues): (entry: Entry) => number {
+  const isPrinted = (word: string): boolean =>
+    (clues.get(word)?.certainty ?? 0) >= PLAINLY_PRINTED;
+  if (OTHER_KINDS.some(isPrinted) && !SPIRIT_KINDS.some(isPrinted))
+    return () => NOT_A_SPIRIT_COST;
+
+  const stated = RIVAL_KINDS.filter((rivals) => rivals.some(isPrinted));
+  return (entry) => {
+    const clashes = stated
+      .map((rivals) => rivals.filter((kind) => hasWord(entry, kind)))
+      .some((ownKinds) => ownKinds.length > 0 && !ownKinds.some(isPrinted));
+    return clashes ? WRONG_KIND_COST : 0;
+  };
+}

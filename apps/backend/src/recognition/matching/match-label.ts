@@ -1,0 +1,116 @@
+import { MAX_CANDIDATES } from "@copita/common/candidates";
+import type { SpiritMatch } from "../catalog-matcher";
+import type { TextLine } from "../label-reading";
+import {
+  type CatalogIndex,
+  entriesNamedAny,
+  type Entry,
+  hasWord,
+} from "./catalog-index";
+import { type Clues, cluesIn } from "./label-clues";
+import { fitEntries, type LabelFit, PLAINLY_PRINTED } from "./label-fit";
+import { sum } from "./sum";
+import { isOnAnyLabel } from "./words";
+
+/** More than the largest brand has. It keeps the work level as the catalog grows. */
+const MAX_ENTRIES_COMPARED = 400;
+
+/** People mostly scan well-known bottles. Being one is worth about one rare word. */
+const FAME_WORTH = 6;
+
+/** The score of "none of these". Stray words reach less, and a brand alone reaches more. */
+const NO_MATCH_SCORE = 6;
+
+/** Fame may settle a close call, but only this share of it counts towards being a match at all. */
+const FAME_SHARE_OF_A_MATCH = 0.5;
+
+/** How far a bottle that fits perfectly leads a sibling that the catalog lacks, and the extra for fame. */
+const LEAD_OVER_UNLISTED = 5;
+const FAME_LEAD_OVER_UNLISTED = 2;
+
+/** A slogan or a town is rarer than any expression's name, so rarity beyond this means nothing. */
+const MAX_UNEXPLAINED_WEIGHT = 5;
+
+/** A lead of this much makes one answer e times likelier than another. */
+const SCORE_PER_ODDS = 1.5;
+
+/** On a label, nearly always the year that the house was founded. */
+const FOUNDING_YEAR = /^1[6-9]\d\d$/;
+
+export function matchLabel(
+  index: CatalogIndex,
+  lines: TextLine[],
+): SpiritMatch[] {
+  const clues = cluesIn(index, lines);
+  const ranked = fitEntries(likelyEntries(index, clues), clues)
+    .sort((a, b) => scoreOf(b) - scoreOf(a))
+    .slice(0, MAX_CANDIDATES);
+  const [best] = ranked;
+  if (!best || scoreOf(best) < noMatchScore(best)) return [];
+
+  // The candidates share the confidence with two more answers: nothing, and a bottle that we lack.
+  const scores = [
+    ...ranked.map(scoreOf),
+    noMatchScore(best),
+    unlistedSiblingScore(index, best, clues),
+  ];
+  const oddsOf = (score: number): number =>
+    Math.exp((score - scoreOf(best)) / SCORE_PER_ODDS);
+  const allOdds = sum(scores.map(oddsOf));
+  return ranked.map((fit) => ({
+    spiritId: fit.entry.spirit.id,
+    confidence: oddsOf(scoreOf(fit)) / allOdds,
+  }));
+}
+
+function likelyEntries(index: CatalogIndex, clues: Clues): Entry[] {
+  const strongestFirst = [...clues]
+    .sort(([, a], [, b]) => b.weight - a.weight)
+    .map(([word]) => word);
+  return entriesNamedAny(index, strongestFirst, MAX_ENTRIES_COMPARED);
+}
+
+function scoreOf({ entry, support, doubt }: LabelFit): number {
+  return support - doubt + FAME_WORTH * entry.fame;
+}
+
+function noMatchScore({ entry }: LabelFit): number {
+  return NO_MATCH_SCORE + (1 - FAME_SHARE_OF_A_MATCH) * FAME_WORTH * entry.fame;
+}
+
+const UNEX_SHARE = 1;
+/** An unlisted sibling would have none of the best fit's faults, and could explain one more word. */
+function unlistedSiblingScore(
+  index: CatalogIndex,
+  best: LabelFit,
+  clues: Clues,
+): number {
+  const lead = LEAD_OVER_UNLISTED + FAME_LEAD_OVER_UNLISTED * best.entry.fame;
+  return (
+    scoreOf(best) +
+    best.doubt +
+    UNEX_SHARE * largestUnexplained(index, best.entry, clues) -
+    lead
+  );
+}
+
+function largestUnexplained(
+  index: CatalogIndex,
+  entry: Entry,
+  clues: Clues,
+): number {
+  const couldNameASibling = (word: string): boolean =>
+    !hasWord(entry, word) &&
+    !isOnAnyLabel(word) &&
+    !FOUNDING_YEAR.test(word) &&
+    index.entriesNamed(word).length > 0;
+  const weights = [...clues]
+    .filter(
+      ([word, { certainty }]) =>
+        certainty >= PLAINLY_PRINTED && couldNameASibling(word),
+    )
+    .map(
+      ([, { weight, size }]) => Math.min(weight, MAX_UNEXPLAINED_WEIGHT) * size,
+    );
+  return Math.max(0, ...weights);
+}
