@@ -25,6 +25,9 @@ import {
 type Bottle = Pick<SpiritPage, "id" | "name" | "type" | "officialNotes">;
 type Choose = <Item>(items: readonly Item[]) => Item;
 
+// A tasting note opens with what is strongest.
+const OPENING_LENGTH = 16;
+
 /** Chooses as if at random, but the same way for the same seed. */
 function createChooser(seed: string): Choose {
   let turn = 0;
@@ -45,7 +48,7 @@ export function makeUpReview(author: User, bottle: Bottle): ReviewPost {
     ratingCount: MIN_REVIEWS_FOR_SCORE,
   });
   const stars =
-    choose([2.5, 3, 3, 3.5]) + RATING.step * Math.round((match ?? 0) / 25);
+    choose([2.5, 3, 3.5, 3.5, 4]) + RATING.step * Math.round((match ?? 0) / 25);
   const rating = Math.min(stars, RATING.max);
 
   const write = createWriter(aroma, choose);
@@ -67,11 +70,14 @@ function perceivedAroma(
 ): Aroma {
   const aroma: Aroma = {};
   for (const family of AROMA_FAMILIES) {
-    const usual = CLUES[family].test(officialNotes ?? "")
-      ? 4
-      : TYPICAL_AROMA[type][family];
+    const place = (officialNotes ?? "").search(CLUES[family]);
+    const named = place < OPENING_LENGTH ? 5 : 3;
+    const usual = place < 0 ? TYPICAL_AROMA[type][family] : named;
     if (usual)
-      aroma[family] = Math.min(usual + choose([-1, 0, 0, 1]), MAX_INTENSITY);
+      aroma[family] = Math.min(
+        usual + choose([-1, -1, 0, 0, 1]),
+        MAX_INTENSITY,
+      );
   }
   return aroma;
 }

@@ -6,10 +6,6 @@ import { makeUpReview } from "./made-up-review";
 import type { DemoMembers } from "./members";
 
 const BOTTLES_REVIEWED = 110;
-const FAMOUS_BOTTLES = 12;
-const REVIEWS_OF_A_FAMOUS_BOTTLE = 9;
-// Some bottles are left short of the three reviews that a score needs.
-const REVIEW_COUNTS = [3, 4, 3, 5, 3, 4, 2, 3, 4, 3, 5, 3, 1];
 const SAM_REVIEWS_ONE_IN = 13;
 
 export async function seedDemoReviews(
@@ -38,13 +34,19 @@ export async function seedDemoReviews(
 }
 
 function reviewersOf(place: number, { sam, others }: DemoMembers): User[] {
-  const count =
-    place < FAMOUS_BOTTLES
-      ? REVIEWS_OF_A_FAMOUS_BOTTLE
-      : REVIEW_COUNTS[place % REVIEW_COUNTS.length];
   const first = (place * 5) % others.length;
-  const reviewers = [...others.slice(first), ...others].slice(0, count);
+  const reviewers = [...others.slice(first), ...others].slice(
+    0,
+    reviewCountAt(place),
+  );
   return (place + 1) % SAM_REVIEWS_ONE_IN === 0
     ? [sam, ...reviewers]
     : reviewers;
+}
+
+/** The best known need a second page, and the last few fall short of a score. */
+function reviewCountAt(place: number): number {
+  if (place < 12) return 9 - (place % 4);
+  if (place < 100) return 3 + (place % 3);
+  return 1 + (place % 2);
 }

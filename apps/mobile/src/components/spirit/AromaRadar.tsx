@@ -7,21 +7,22 @@ import {
   MAX_INTENSITY,
 } from "@copita/validators/aroma";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Svg, { Line, Polygon, Text } from "react-native-svg";
 import { Caption } from "@/components/Text";
 import { listAromas } from "@/lib/aroma-words";
 import { FONTS } from "@/styles/fonts";
-import { layout } from "@/styles/layout";
+import { layout, SPACE } from "@/styles/layout";
 
 const WIDTH = 280;
 const HEIGHT = 212;
 const RADIUS = 80;
-const RINGS = [1, 2, 3, 4, 5];
+// Zero has a ring too. At the very centre, it would turn a lone aroma into a line.
+const RINGS = [0, 1, 2, 3, 4, 5];
 const LABEL_SIZE = 14;
 // Words are wider than they are tall, so their centres lie on an ellipse.
-const LABEL_REACH = { x: RADIUS + 36, y: RADIUS + 14 };
+const LABEL_REACH = { x: RADIUS + 36, y: RADIUS + 17 };
 const TASTE_DASHES = "4 3";
 
 interface AromaRadarProps {
@@ -118,7 +119,7 @@ function LegendEntry({
   dashes,
 }: LegendEntryProps): ReactElement {
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.legendEntry]}>
       <Svg width={12} height={2}>
         <Line
           x2={12}
@@ -144,7 +145,7 @@ function directionOf(family: AromaFamily): { x: number; y: number } {
 function outline(intensityOf: (family: AromaFamily) => number): string {
   return AROMA_FAMILIES.map((family) => {
     const { x, y } = directionOf(family);
-    const reach = (RADIUS * intensityOf(family)) / MAX_INTENSITY;
+    const reach = (RADIUS * (intensityOf(family) + 1)) / RINGS.length;
     return `${(x * reach).toFixed(1)},${(y * reach).toFixed(1)}`;
   }).join(" ");
 }
@@ -154,3 +155,5 @@ function describe({ community, taste }: AromaRadarProps): string {
   if (!hasAroma(taste)) return aromas;
   return `${aromas} Your taste: ${listAromas(taste).join(", ")}.`;
 }
+
+const styles = StyleSheet.create({ legendEntry: { gap: SPACE.xs } });

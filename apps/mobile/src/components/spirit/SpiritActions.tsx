@@ -1,10 +1,10 @@
 import type { SpiritSummary } from "@copita/validators/spirit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CellarActions } from "@/components/cellar/CellarActions";
 import { RoundAction } from "@/components/RoundAction";
-import { layout } from "@/styles/layout";
+import { layout, SPACE } from "@/styles/layout";
 
 interface SpiritActionsProps {
   spirit: SpiritSummary;
@@ -17,7 +17,7 @@ export function SpiritActions({
   bottleMl,
 }: SpiritActionsProps): ReactElement {
   return (
-    <View style={layout.wrappingRow}>
+    <View style={[layout.wrappingRow, styles.actions]}>
       <CellarActions spirit={spirit} bottleMl={bottleMl} />
       {spirit.status === "active" && (
         <>
@@ -43,3 +43,5 @@ export function SpiritActions({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ actions: { columnGap: SPACE.xs } });
