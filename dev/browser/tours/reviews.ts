@@ -23,7 +23,7 @@ async function readSpiritPage({ page, tap, shoot }: Tour): Promise<void> {
   await tap("Report this review");
   await shoot("review-report");
   await page.getByRole("button", { name: "Close" }).press("Enter");
-  await tap(/^Isla /);
+  await tap(/^Kenji /);
   await page.getByText("Give a gift").waitFor();
   await shoot("member");
   await tap("Back");

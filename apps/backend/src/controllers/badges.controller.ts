@@ -1,5 +1,6 @@
 import type { List } from "@copita/validators/page";
 import type { BadgeProgress } from "@copita/validators/reward";
+import type { User } from "@copita/validators/user";
 import { type RawBuilder, sql } from "kysely";
 import type { BadgeMeasure } from "@/schema/rewards";
 import type { Db } from "@/schema/tables";
@@ -10,6 +11,12 @@ export const REVIEW_MEASURES: BadgeMeasure[] = [
   "countriesReviewed",
   "typesReviewed",
 ];
+
+/** For a row of `users`, in the order in which they were earned. */
+export const EARNED_BADGES = sql<User["badges"]>`(
+  SELECT coalesce(json_agg(json_build_object('code', code, 'title', title) ORDER BY "earnedAt", code), '[]')
+  FROM "userBadges" JOIN badges ON code = "badgeCode" WHERE "userId" = users.id
+)`;
 
 function measuresOf(userId: string): Record<BadgeMeasure, RawBuilder<number>> {
   const reviews = sql`reviews JOIN spirits ON spirits.id = reviews."spiritId"

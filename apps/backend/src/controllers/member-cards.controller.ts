@@ -1,9 +1,9 @@
 import { levelOf } from "@copita/common/lxr";
 import type { MemberCard } from "@copita/validators/member";
 import { sql } from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { notFound } from "@/errors";
 import type { Db } from "@/schema/tables";
+import { EARNED_BADGES } from "./badges.controller";
 import { isMemberVisibleTo } from "./visibility";
 
 const REVIEW_COUNT = sql<number>`(SELECT count(*) FROM reviews WHERE "userId" = users.id AND state = 'visible')`;
@@ -13,19 +13,10 @@ export async function readMemberCard(
   viewerId: string,
   memberId: string,
 ): Promise<MemberCard> {
-  const badges = db
-    .selectFrom("userBadges")
-    .innerJoin("badges", "badges.code", "userBadges.badgeCode")
-    .select(["code", "title"])
-    .where("userId", "=", memberId)
-    .orderBy("earnedAt");
   const { lxr, ...member } = await db
     .selectFrom("users")
     .select(["id", "displayName", "tag", "lxr"])
-    .select([
-      jsonArrayFrom(badges).as("badges"),
-      REVIEW_COUNT.as("reviewCount"),
-    ])
+    .select([EARNED_BADGES.as("badges"), REVIEW_COUNT.as("reviewCount")])
     .where("id", "=", memberId)
     .where(isMemberVisibleTo(viewerId))
     .executeTakeFirstOrThrow(() => notFound("member"));

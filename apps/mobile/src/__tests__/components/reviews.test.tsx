@@ -87,6 +87,21 @@ describe("the Review editor", () => {
     ).toBeOnTheScreen();
   });
 
+  test("opens a review that was written on another phone meanwhile", async () => {
+    const { id: spiritId } = await server.fixture("addSpirit");
+    await openPageWithReview({ spiritId });
+    await member.call("POST", "/reviews", {
+      spiritId,
+      rating: 3,
+      nose: "Figs",
+    });
+
+    await tap("Review");
+
+    expect(await screen.findByDisplayValue("Figs")).toBeOnTheScreen();
+    expect(screen.queryByText("Discard draft")).toBeNull();
+  });
+
   test("deletes a review after asking", async () => {
     await openPageWithReview({ userId: member.id });
     await tap("Review");

@@ -8,8 +8,7 @@ import {
 import type { SpiritSummary } from "@copita/validators/spirit";
 import type { AnyFieldMeta } from "@tanstack/react-form";
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
-import { useStore } from "react-redux";
+import type { ReactElement } from "react";
 import { z } from "zod";
 import { Card } from "@/components/Card";
 import { SubmitButton } from "@/components/form/SubmitButton";
@@ -17,11 +16,10 @@ import { useTaskForm } from "@/components/form/use-task-form";
 import { Page } from "@/components/Page";
 import { Caption } from "@/components/Text";
 import { useDraftSaving } from "@/hooks/reviews/use-draft-saving";
+import { useOpeningContent } from "@/hooks/reviews/use-opening-content";
 import { useAppDispatch } from "@/store/hooks";
-import { BLANK_CONTENT, type ReviewContent } from "@/store/reviews/content";
-import { selectLatestWriting } from "@/store/reviews/selectors";
+import type { ReviewContent } from "@/store/reviews/content";
 import { postReview } from "@/store/reviews/thunks";
-import type { RootState } from "@/store/root-reducer";
 import { PhotoInput } from "./PhotoInput";
 import { RatingInput } from "./RatingInput";
 import { RemovalButtons } from "./RemovalButtons";
@@ -42,13 +40,7 @@ export function ReviewForm({
   spirit: SpiritSummary;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
-  // Read once: from here on the form feeds the draft, and not the other way round.
-  const [initialValues] = useState(
-    () =>
-      selectLatestWriting(store.getState(), spirit.id)?.content ??
-      BLANK_CONTENT,
-  );
+  const initialValues = useOpeningContent(spirit.id);
 
   const { form, submission } = useTaskForm({
     schema,

@@ -10,8 +10,8 @@ export function useDraftSaving(spirit: SpiritSummary, form: AnyFormApi): void {
 
   useEffect(() => {
     let saved = form.store.state.values;
-    const subscription = form.store.subscribe(({ values }) => {
-      if (values === saved) return;
+    const subscription = form.store.subscribe(({ values, isDirty }) => {
+      if (!isDirty || values === saved) return;
       saved = values;
       void dispatch(saveDraft(spirit, values));
     });

@@ -14,7 +14,7 @@ interface OwnReviewsQuery {
   refetch: () => Promise<void>;
 }
 
-/** For screens that would mislead a member whose reviews have not reached this phone yet. */
+/** Reads the member's reviews afresh, and meanwhile gives those on the phone. */
 export function useOwnReviews(): OwnReviewsQuery {
   const dispatch = useAppDispatch();
   const confirmed = useAppSelector(selectConfirmedReviews);
@@ -22,7 +22,6 @@ export function useOwnReviews(): OwnReviewsQuery {
   const [failure, setFailure] = useState<unknown>();
 
   async function refetch(): Promise<void> {
-    if (confirmed) return;
     setFailure(undefined);
     await dispatch(refreshOwnReviews()).catch(setFailure);
   }

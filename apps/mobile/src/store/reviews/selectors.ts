@@ -50,7 +50,7 @@ export function selectMyReview(
   return selectMyReviews(state).find(({ spirit }) => spirit.id === spiritId);
 }
 
-/** What the editor opens with: a draft, or else the review that was posted. */
+/** A draft, or else the review that was posted. */
 export function selectLatestWriting(
   state: RootState,
   spiritId: string,
