@@ -24,7 +24,7 @@ export const CLUES: Record<AromaFamily, RegExp> = {
   peaty: /peat|iodine|medicinal|soot|seaweed/i,
   smoky: /smok|char|ember/i,
   sweet: /sweet|honey|caramel|toffee|vanilla|sugar|molasses/i,
-  herbal: /herb|juniper|mint|grass|agave|anise/i,
+  herbal: /herb|juniper|mint|grass|agave|anise|liquorice|gentian/i,
   nutty: /nut(s|ty)|almond|hazelnut|walnut|pecan|marzipan/i,
 };
 

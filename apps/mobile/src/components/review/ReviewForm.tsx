@@ -6,12 +6,10 @@ import {
   tastingSchema,
 } from "@copita/validators/review";
 import type { SpiritSummary } from "@copita/validators/spirit";
-import type { AnyFieldMeta } from "@tanstack/react-form";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { z } from "zod";
 import { Card } from "@/components/Card";
-import { SubmitButton } from "@/components/form/SubmitButton";
 import { useTaskForm } from "@/components/form/use-task-form";
 import { Page } from "@/components/Page";
 import { Caption } from "@/components/Text";
@@ -21,6 +19,7 @@ import { useAppDispatch } from "@/store/hooks";
 import type { ReviewContent } from "@/store/reviews/content";
 import { postReview } from "@/store/reviews/thunks";
 import { PhotoInput } from "./PhotoInput";
+import { PostBar } from "./PostBar";
 import { RatingInput } from "./RatingInput";
 import { RemovalButtons } from "./RemovalButtons";
 
@@ -53,57 +52,37 @@ export function ReviewForm({
   useDraftSaving(spirit, form);
 
   return (
-    <Page>
-      <Card title={spirit.name}>
-        <form.AppField name="rating">{() => <RatingInput />}</form.AppField>
-      </Card>
-      <Card title="Tasting notes" aside={<Caption>Optional</Caption>}>
-        {NOTE_KINDS.map((kind) => (
-          <form.AppField key={kind} name={kind}>
-            {(field) => (
-              <field.TextInput
-                multiline
-                label={capitalise(kind)}
-                placeholder={PROMPTS[kind]}
-                hint={`${formatCount(field.state.value.length)} of ${formatCount(MAX_NOTE_LENGTH)}`}
-              />
-            )}
+    <>
+      <Page>
+        <Card title={spirit.name}>
+          <form.AppField name="rating">{() => <RatingInput />}</form.AppField>
+        </Card>
+        <Card title="Tasting notes" aside={<Caption>Optional</Caption>}>
+          {NOTE_KINDS.map((kind) => (
+            <form.AppField key={kind} name={kind}>
+              {(field) => (
+                <field.TextInput
+                  multiline
+                  label={capitalise(kind)}
+                  placeholder={PROMPTS[kind]}
+                  hint={`${formatCount(field.state.value.length)} of ${formatCount(MAX_NOTE_LENGTH)}`}
+                />
+              )}
+            </form.AppField>
+          ))}
+          <form.AppField name="photo">{() => <PhotoInput />}</form.AppField>
+        </Card>
+        <Card
+          title="Aromas"
+          aside={<Caption>Optional · {LXR_REWARDS.aromaProfile} LXR</Caption>}
+        >
+          <form.AppField name="aroma">
+            {(field) => <field.AromaInput />}
           </form.AppField>
-        ))}
-        <form.AppField name="photo">{() => <PhotoInput />}</form.AppField>
-      </Card>
-      <Card
-        title="Aromas"
-        aside={<Caption>Optional · {LXR_REWARDS.aromaProfile} LXR</Caption>}
-      >
-        <form.AppField name="aroma">
-          {(field) => <field.AromaInput />}
-        </form.AppField>
-      </Card>
-      {/* A field's own error may be a screen away from the button, so it is repeated here. */}
-      <form.Subscribe selector={({ fieldMeta }) => firstProblemIn(fieldMeta)}>
-        {(problem) => (
-          <SubmitButton
-            label="Post"
-            submission={{
-              ...submission,
-              failure: problem ?? submission.failure,
-            }}
-          />
-        )}
-      </form.Subscribe>
-      <RemovalButtons spirit={spirit} />
-    </Page>
+        </Card>
+        <RemovalButtons spirit={spirit} />
+      </Page>
+      <PostBar form={form} submission={submission} />
+    </>
   );
-}
-
-function firstProblemIn(
-  fields: Record<string, AnyFieldMeta | undefined>,
-): string | undefined {
-  const problems = Object.entries(fields).flatMap(
-    ([name, field]) =>
-      field?.errors.map(({ message }) => `${capitalise(name)}: ${message}`) ??
-      [],
-  );
-  return problems[0];
 }
