@@ -5,7 +5,8 @@ import { Refusal } from "@/errors";
 import type { Db } from "@/schema/tables";
 import { spiritSummaryOf } from "./spirits.controller";
 
-const ITEM_FIELDS = sql`
+/** Makes a CellarItem of a row of "cellarItems". */
+export const ITEM_FIELDS = sql`
   "cellarItems".*,
   ${spiritSummaryOf("cellarItems.spiritId")} AS spirit,
   EXISTS (

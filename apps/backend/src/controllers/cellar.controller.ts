@@ -6,29 +6,27 @@ import type {
   CellarItem,
   NewCellarItem,
 } from "@copita/validators/cellar";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import type { Db, Trx } from "@/schema/tables";
 import { awardBadges } from "./badges.controller";
-import { bottleGone, readItems, refusalFor, reviseItem } from "./cellar-items";
+import {
+  bottleGone,
+  ITEM_FIELDS,
+  readItems,
+  refusalFor,
+  reviseItem,
+} from "./cellar-items";
 import { resolveSpiritId } from "./spirits.controller";
 
-/** A second wish for a spirit is answered with the first. */
 export async function addItem(
   db: Db,
   userId: string,
   wanted: NewCellarItem,
 ): Promise<CellarItem> {
-  const [item] = await db.transaction().execute(async (trx) => {
-    const spiritId = await resolveSpiritId(trx, wanted.spiritId, userId);
-    await insertOnce(trx, userId, { ...wanted, spiritId });
-    return readItems(
-      trx,
-      userId,
-      wanted.list === "wishlist"
-        ? sql`id = ${wanted.id} OR (list = 'wishlist' AND "spiritId" = ${spiritId})`
-        : sql`id = ${wanted.id}`,
-    );
-  });
+  // Nearly every add is a new bottle of an active spirit, which takes one statement.
+  const item =
+    (await insertOnce(db, userId, wanted, sql`status = 'active'`)) ??
+    (await db.transaction().execute((trx) => addOrFind(trx, userId, wanted)));
   if (!item) throw bottleGone();
 
   // After the commit, so that bottles added at the same moment count each other.
@@ -36,20 +34,41 @@ export async function addItem(
   return item;
 }
 
-async function insertOnce(
+/** For a merged or pending spirit, a repeat, and a second wish, which is answered with the first. */
+async function addOrFind(
   trx: Trx,
   userId: string,
+  wanted: NewCellarItem,
+): Promise<CellarItem | undefined> {
+  const spiritId = await resolveSpiritId(trx, wanted.spiritId, userId);
+  await insertOnce(trx, userId, { ...wanted, spiritId });
+  const [item] = await readItems(
+    trx,
+    userId,
+    wanted.list === "wishlist"
+      ? sql`id = ${wanted.id} OR (list = 'wishlist' AND "spiritId" = ${spiritId})`
+      : sql`id = ${wanted.id}`,
+  );
+  return item;
+}
+
+async function insertOnce(
+  db: Db,
+  userId: string,
   { id, spiritId, list, bottleMl }: NewCellarItem,
-): Promise<void> {
-  await sql`
+  spiritCondition: RawBuilder<unknown> = sql`true`,
+): Promise<CellarItem | undefined> {
+  const { rows } = await sql<CellarItem>`
     WITH "firstArrival" AS (
-      INSERT INTO "cellarWrites" ("userId", id) VALUES (${userId}, ${id})
+      INSERT INTO "cellarWrites" ("userId", id)
+      SELECT ${userId}, ${id} FROM spirits WHERE id = ${spiritId} AND ${spiritCondition} FOR KEY SHARE
       ON CONFLICT DO NOTHING RETURNING *
     )
     INSERT INTO "cellarItems" (id, "userId", "spiritId", list, "bottleMl", "remainingMl")
     SELECT id, "userId", ${spiritId}, ${list}, ${bottleMl}, ${bottleMl} FROM "firstArrival"
-    ON CONFLICT DO NOTHING
-  `.execute(trx);
+    ON CONFLICT DO NOTHING RETURNING ${ITEM_FIELDS}
+  `.execute(db);
+  return rows[0];
 }
 
 interface Edit {
