@@ -9,7 +9,6 @@ const STATED_AGE =
   /(?:\baged )?(\d+) (?:y|yo|yrs?|ye|yea|years?|anos|ans)(?: (?:o|ol|old))?\b/g;
 const BOTTLE_SIZE = / \d+ [cm]l\b/g;
 const SPACE_BETWEEN_INITIALS = /(?<=\b[a-z]) (?=[a-z]\b)/g;
-const FILLER_WORDS = new Set(["the", "and"]);
 
 /** A name or a search in one spelling: "The Glen Test 16yo Whiskey" is glen, test, 16, whisky. */
 export function searchWords(text: string): string[] {
@@ -24,8 +23,12 @@ export function searchWords(text: string): string[] {
     .replace(SPACE_BETWEEN_INITIALS, "")
     .replace(/whiskey?/g, "whisky")
     .split(" ");
-  const telling = words.filter((word) => !FILLER_WORDS.has(word));
+  const telling = words.filter((word) => !isFillerWord(word));
   return telling.length > 0 ? telling : words;
+}
+
+export function isFillerWord(word: string): boolean {
+  return word === "the" || word === "and";
 }
 
 /** Numbers are never corrected: a 12 is not a mistyped 18. */

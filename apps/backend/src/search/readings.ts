@@ -6,6 +6,7 @@ import { allOf, anyOf, startOf } from "./tsquery";
 
 // Fewer letters than this begin too many terms to mean anything.
 const SHORTEST_PART = 3;
+const LONGEST_SPLIT_WORD = 30;
 
 /** The ways to understand a search, as tsqueries. */
 export interface Readings {
@@ -88,6 +89,8 @@ function spellingsOf(word: string, index: number, words: string[]): string[] {
 /** Every way to read one word as two: "doublecask" may be "double cask". */
 function splitsOf(word: string): string[] {
   const letters = [...word];
+  if (letters.length > LONGEST_SPLIT_WORD) return [];
+
   const splits = [];
   for (let cut = SHORTEST_PART; cut <= letters.length - SHORTEST_PART; cut++) {
     const first = letters.slice(0, cut).join("");

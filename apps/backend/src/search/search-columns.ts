@@ -1,5 +1,6 @@
 import { countryName } from "@copita/common/countries";
-import { searchWords } from "@copita/common/search-words";
+import { foldedWords } from "@copita/common/fold";
+import { isFillerWord, searchWords } from "@copita/common/search-words";
 import type { SpiritFacts } from "@copita/validators/spirit";
 
 /** A term's first character says where it comes from. The words of the name have no mark. */
@@ -24,6 +25,8 @@ export function searchColumns(facts: SpiritFacts): SearchColumns {
   const nameWords = searchWords(facts.name);
   const terms = [
     ...nameWords,
+    // A search drops "the", but not while it is still "th".
+    ...foldedWords(facts.name).filter(isFillerWord),
     MARK.wholeName + nameWords.join(""),
     ...descriptionsOf(facts)
       .flatMap(searchWords)

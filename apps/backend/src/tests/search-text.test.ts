@@ -21,6 +21,7 @@ describe("a search", () => {
     ["missing full stops", "test vsop", "Test V.S.O.P."],
     ["word order", "16 test glen", "Glen Test 16 Year Old"],
     ["an added article", "the glen test", "Glen Test"],
+    ["a half-typed article", "tester th", "Tester The Original"],
     ["missing spaces", "oldmillersmark", "Old Miller's Mark"],
     ["a missing space late in the name", "doublecask", "Test Double Cask"],
     ["a missing space before a number", "test16", "Test 16 Year Old"],
