@@ -31,6 +31,8 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
+const undropped = new Set<ScratchDatabase>();
+
 /** A database of its own for one test file or benchmark, copied from `template`. */
 export async function createScratchDatabase(
   template = "template0",
@@ -39,11 +41,19 @@ export async function createScratchDatabase(
   await runOnServer(
     `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(template)} ENCODING 'UTF8'`,
   );
-  return {
+  const database = {
     name,
     url: siblingDatabaseUrl(name),
     async drop() {
-      await runOnServer(`DROP DATABASE ${name} WITH (FORCE)`);
+      await runOnServer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+      undropped.delete(database);
     },
   };
+  undropped.add(database);
+  return database;
+}
+
+/** Drops those that this process has made. */
+export async function dropScratchDatabases(): Promise<void> {
+  for (const database of undropped) await database.drop();
 }

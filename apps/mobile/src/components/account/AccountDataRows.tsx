@@ -14,9 +14,7 @@ export function AccountDataRows(): ReactElement {
         icon="tray-arrow-up"
         label="Export my data"
         detail={
-          isExporting
-            ? "Preparing your file…"
-            : "Everything we hold about you, as one file"
+          isExporting ? "Preparing your file…" : "Everything we hold about you"
         }
         onPress={ownData.exportData}
       />
