@@ -18,9 +18,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "createdAt" timestamptz(3) NOT NULL DEFAULT now()
     );
     CREATE INDEX ON decisions ("moderatorId");
+
+    CREATE INDEX suspended_members ON users ("suspendedAt") WHERE "suspendedAt" IS NOT NULL;
   `.execute(db);
 }
 
 export async function down(db: Kysely<unknown>): Promise<void> {
-  await sql`DROP TABLE decisions, blocks`.execute(db);
+  await sql`DROP INDEX suspended_members; DROP TABLE decisions, blocks`.execute(
+    db,
+  );
 }

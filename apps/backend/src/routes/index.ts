@@ -1,6 +1,7 @@
 import type { Services } from "@/services";
 import { accountRoutes } from "./account.routes";
 import { authRoutes } from "./auth.routes";
+import { catalogCareRoutes } from "./catalog-care.routes";
 import { catalogRoutes } from "./catalog.routes";
 import { cellarRoutes } from "./cellar.routes";
 import { cellarImportRoutes } from "./cellar-import.routes";
@@ -11,10 +12,10 @@ import { healthRoutes } from "./health.routes";
 import { meRoutes } from "./me.routes";
 import { mediaRoutes } from "./media.routes";
 import { membersRoutes } from "./members.routes";
-import { moderationRoutes } from "./moderation.routes";
 import { nearbyRoutes } from "./nearby.routes";
 import { pagesRoutes } from "./pages.routes";
 import { pushRoutes } from "./push.routes";
+import { reportQueueRoutes } from "./report-queue.routes";
 import { reviewsRoutes } from "./reviews.routes";
 import { rewardsRoutes } from "./rewards.routes";
 import { safetyRoutes } from "./safety.routes";
@@ -46,5 +47,6 @@ export const MEMBER_ROUTERS: Routes[] = [
   pushRoutes,
   cocktailsRoutes,
   nearbyRoutes,
-  moderationRoutes,
+  reportQueueRoutes,
+  catalogCareRoutes,
 ];

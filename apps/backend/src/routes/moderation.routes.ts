@@ -1,5 +1,0 @@
-import { createRouter, type Router } from "./router";
-
-export function moderationRoutes(): Router {
-  return createRouter();
-}
