@@ -1,0 +1,1 @@
+export { EditSpiritScreen as default } from "@/components/moderation/EditSpiritScreen";

@@ -1,0 +1,1 @@
+export { MergeSpiritScreen as default } from "@/components/moderation/MergeSpiritScreen";

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { Card } from "@/components/Card";
+import { Page } from "@/components/Page";
+import { MemberWithAction } from "@/components/safety/MemberWithAction";
+import { Loaded, MessageView } from "@/components/StatusViews";
+import {
+  useReportedCasesQuery,
+  useRuleOnMemberMutation,
+  useSuspendedQuery,
+} from "@/lib/api/moderation";
+import { ReportCard } from "./ReportCard";
+
+export function ReportQueue(): ReactElement {
+  const query = useReportedCasesQuery();
+
+  return (
+    <Page onRefresh={() => query.refetch().unwrap()}>
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <MessageView
+              icon="check-all"
+              title="No open reports"
+              message="Pull down to look again."
+            />
+          ) : (
+            items.map((reported) => (
+              <ReportCard key={reported.id} reported={reported} />
+            ))
+          )
+        }
+      </Loaded>
+      <SuspendedMembers />
+    </Page>
+  );
+}
+
+function SuspendedMembers(): ReactElement | null {
+  const members = useSuspendedQuery().data?.items ?? [];
+  const [ruleOnMember] = useRuleOnMemberMutation();
+  if (members.length === 0) return null;
+
+  return (
+    <Card title="Suspended">
+      {members.map((member) => (
+        <MemberWithAction
+          key={member.id}
+          member={member}
+          label="Restore"
+          onPress={() =>
+            ruleOnMember({ id: member.id, ruling: "restore" }).unwrap()
+          }
+        />
+      ))}
+    </Card>
+  );
+}

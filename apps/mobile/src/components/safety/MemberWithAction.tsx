@@ -1,0 +1,36 @@
+import type { MemberName } from "@copita/validators/user";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { MemberLine } from "@/components/gift/MemberLine";
+import { useAttempt } from "@/hooks/use-attempt";
+import { layout } from "@/styles/layout";
+
+interface MemberWithActionProps {
+  member: MemberName;
+  label: string;
+  onPress: () => Promise<unknown>;
+}
+
+export function MemberWithAction({
+  member,
+  label,
+  onPress,
+}: MemberWithActionProps): ReactElement {
+  const attempt = useAttempt();
+
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <MemberLine member={member} />
+      </View>
+      <Button
+        kind="outlined"
+        isCompact
+        label={label}
+        accessibleName={`${label} ${member.displayName}`}
+        onPress={() => attempt(onPress)}
+      />
+    </View>
+  );
+}
