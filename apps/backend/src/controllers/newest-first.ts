@@ -9,27 +9,48 @@ const keySchema = z.tuple([
   idSchema,
 ]);
 
+interface Dated {
+  id: string;
+  createdAt: string;
+}
+
 /** Reads one page of `query`, ordered by when the rows of `table` were made. */
 export async function readNewestFirst<
   Schema,
   Table extends keyof Schema & string,
-  Row extends { id: string; createdAt: string },
+  Row extends Dated,
 >(
   query: SelectQueryBuilder<Schema, Table, Row>,
   table: NoInfer<Table>,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Row>> {
+  const rows = await newestFirst(query, table, page).execute();
+  return toNewestFirstPage<Row>(rows, page);
+}
+
+/** For a page that is read as part of a larger query. Its rows then go to `toNewestFirstPage`. */
+export function newestFirst<Schema, Table extends keyof Schema & string, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  table: NoInfer<Table>,
+  { limit, cursor }: PageQuery,
+): SelectQueryBuilder<Schema, Table, Row> {
   const createdAt = sql.id(table, "createdAt");
   const id = sql.id(table, "id");
-  const lastSeen = readCursor(cursor, keySchema);
-  const unseen = lastSeen
-    ? query.where(sql<SqlBool>`(${createdAt}, ${id}) < (${sql.join(lastSeen)})`)
-    : query;
-
-  const rows = await unseen
+  const ordered = query
     .orderBy(createdAt, "desc")
     .orderBy(id, "desc")
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => [row.createdAt, row.id]);
+    .limit(limit + 1);
+
+  const lastSeen = readCursor(cursor, keySchema);
+  if (!lastSeen) return ordered;
+  return ordered.where(
+    sql<SqlBool>`(${createdAt}, ${id}) < (${sql.join(lastSeen)})`,
+  );
+}
+
+export function toNewestFirstPage<Row extends Dated>(
+  rows: Row[],
+  { limit }: PageQuery,
+): Page<Row> {
+  return toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }

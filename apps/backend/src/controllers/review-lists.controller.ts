@@ -5,11 +5,22 @@ import type {
   SpiritReview,
 } from "@copita/validators/review";
 import type { MemberName } from "@copita/validators/user";
-import { sql } from "kysely";
-import type { Db } from "@/schema/tables";
+import { type Nullable, type SelectQueryBuilder, sql } from "kysely";
+import type { Db, Tables } from "@/schema/tables";
 import { readNewestFirst } from "./newest-first";
 import { spiritSummaryOf } from "./spirits.controller";
 import { isMemberVisibleTo, isNotBlocked } from "./visibility";
+
+type ReviewsAndAuthors = Omit<Tables, "users"> & {
+  users: Nullable<Tables["users"]>;
+};
+
+// Spelled as in every other reply. Within JSON, PostgreSQL would use its own time zone.
+const DATE_COLUMNS = (["createdAt", "updatedAt"] as const).map((column) =>
+  sql<string>`to_char(${sql.id("reviews", column)} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(
+    column,
+  ),
+);
 
 const ANONYMOUS_COLUMNS = [
   "reviews.id",
@@ -20,8 +31,7 @@ const ANONYMOUS_COLUMNS = [
   "reviews.palate",
   "reviews.finish",
   "reviews.state",
-  "reviews.createdAt",
-  "reviews.updatedAt",
+  ...DATE_COLUMNS,
 ] as const;
 
 // All three are null for an author who has left, since any of them could identify that person.
@@ -54,8 +64,20 @@ export function listSpiritReviews(
   spiritId: string,
   page: PageQuery,
 ): Promise<Page<SpiritReview>> {
+  return readNewestFirst(
+    spiritReviewsQuery(db, viewerId, spiritId),
+    "reviews",
+    page,
+  );
+}
+
+export function spiritReviewsQuery(
+  db: Db,
+  viewerId: string,
+  spiritId: string,
+): SelectQueryBuilder<ReviewsAndAuthors, "reviews" | "users", SpiritReview> {
   const survivorId = sql<string>`(SELECT coalesce("mergedIntoId", id) FROM spirits WHERE id = ${spiritId})`;
-  const reviews = db
+  return db
     .selectFrom("reviews")
     .leftJoin("users", (join) =>
       join
@@ -68,7 +90,6 @@ export function listSpiritReviews(
     .where("reviews.spiritId", "=", survivorId)
     .where("reviews.state", "=", "visible")
     .where(isNotBlocked(viewerId, "reviews.userId"));
-  return readNewestFirst(reviews, "reviews", page);
 }
 
 export function listMemberReviews(

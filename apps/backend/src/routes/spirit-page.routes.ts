@@ -4,7 +4,7 @@ import { spiritReviewSchema } from "@copita/validators/review";
 import { spiritPageSchema } from "@copita/validators/spirit-page";
 import { createRoute } from "@hono/zod-openapi";
 import { listSpiritReviews } from "@/controllers/review-lists.controller";
-import { readSpiritPage } from "@/controllers/spirit-page.controller";
+import { createSpiritPageReader } from "@/controllers/spirit-page.controller";
 import { answers } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";
@@ -27,12 +27,10 @@ const reviews = createRoute({
 
 export function spiritPageRoutes({ db }: Services): Router {
   const router = createRouter();
+  const readSpiritPage = createSpiritPageReader(db);
 
   router.openapi(page, async (c) =>
-    c.json(
-      await readSpiritPage(db, c.get("caller"), c.req.valid("param").id),
-      200,
-    ),
+    c.json(await readSpiritPage(c.get("caller"), c.req.valid("param").id), 200),
   );
 
   router.openapi(reviews, async (c) =>

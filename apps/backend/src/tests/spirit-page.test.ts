@@ -35,6 +35,19 @@ describe("a spirit's page", () => {
     expect(page).toEqual(spiritPageSchema.parse(page));
   });
 
+  test("gives reviews exactly as their own list does", async ({
+    api,
+    member,
+  }) => {
+    const { spiritId } = await addReview(api.services);
+
+    const { reviews } = await pageOf(member, spiritId);
+
+    expect(reviews).toEqual(
+      (await member.get(`/spirits/${spiritId}/reviews`)).body,
+    );
+  });
+
   test("is not found for an unknown id", async ({ member }) => {
     expect((await member.get(`/spirits/${randomUUID()}`)).status).toBe(404);
   });
