@@ -6,10 +6,11 @@ import { SPIRIT_SUMMARY_COLUMNS } from "./spirits.controller";
 const CONSIDERED = 24;
 const SHOWN = 4;
 
+// One key, as in the index. Given two conditions, PostgreSQL expects few rows and sorts the whole style.
 const BEST_KNOWN_OF_ITS_STYLE = sql`
   SELECT * FROM spirits
   WHERE status = 'active' AND id <> viewed.id
-    AND type = viewed.type AND coalesce(style, '') = coalesce(viewed.style, '')
+    AND type || coalesce(style, '') = viewed.type || coalesce(viewed.style, '')
   ORDER BY popularity DESC
   LIMIT ${sql.lit(CONSIDERED)}`;
 

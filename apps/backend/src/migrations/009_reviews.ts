@@ -25,7 +25,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON reviews ("photoUrl") WHERE "photoUrl" IS NOT NULL;
 
     -- Where a spirit's page looks for similar bottles.
-    CREATE INDEX spirits_by_style ON spirits (type, coalesce(style, ''), popularity DESC) WHERE status = 'active';
+    CREATE INDEX spirits_by_style ON spirits ((type || coalesce(style, '')), popularity DESC) WHERE status = 'active';
 
     -- A report is about either a review or a member.
     CREATE TABLE reports (
