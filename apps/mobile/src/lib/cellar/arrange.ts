@@ -65,5 +65,6 @@ export function arrange(
 }
 
 function compare(a: string | number, b: string | number): number {
-  return Number(a > b) - Number(a < b);
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
 }
