@@ -8,12 +8,13 @@ import {
 import { normaliseLists } from "./normalise/normalise-lists";
 import { buildCatalog } from "./reconcile/build-catalog";
 import type { ImportReport } from "./report";
-import { saveCatalog, saveOpenFoodFacts } from "./store/save-catalog";
+import { saveCatalog } from "./store/save-catalog";
 import {
   loadCatalog,
   lockCatalog,
   spiritsToRecognise,
 } from "./store/stored-catalog";
+import { saveNamedBarcodes } from "./store/write-barcodes";
 import { tally } from "./tally";
 
 /** Whether a folder holds lists, and whether these very files were the last to be imported. */
@@ -57,7 +58,8 @@ export async function importCatalog(
 
     onProgress("Saving");
     const written = await saveCatalog(trx, stored, catalog.entries);
-    await saveOpenFoodFacts(trx, products);
+    await saveNamedBarcodes(trx, "looseBarcodes", catalog.looseBarcodes);
+    await saveNamedBarcodes(trx, "openFoodFacts", products);
     await trx.deleteFrom("catalogImports").execute();
     if (fingerprint)
       await trx.insertInto("catalogImports").values({ fingerprint }).execute();

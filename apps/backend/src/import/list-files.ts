@@ -2,11 +2,10 @@ import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { readdir, readFile } from "node:fs/promises";
 import { extname, join } from "node:path";
-import type { Readers } from "./sources/list-row";
+import type { NamedBarcode, Readers } from "./sources/list-row";
 import {
   OPEN_FOOD_FACTS_FOLDER,
-  type OpenFoodFactsProduct,
-  readOpenFoodFacts,
+  OPEN_FOOD_FACTS_READERS,
 } from "./sources/open-food-facts";
 import { type ProductList, PUBLISHERS, READERS } from "./sources/publishers";
 
@@ -32,12 +31,10 @@ export async function readProductLists(
 
 export async function readOpenFoodFactsProducts(
   directory: string,
-): Promise<OpenFoodFactsProduct[]> {
-  const byBarcode = new Map<string, OpenFoodFactsProduct>();
+): Promise<NamedBarcode[]> {
+  const byBarcode = new Map<string, NamedBarcode>();
   for (const file of await filesIn(directory, OPEN_FOOD_FACTS_FOLDER)) {
-    const products = await readRows(directory, file, {
-      ".csv": readOpenFoodFacts,
-    });
+    const products = await readRows(directory, file, OPEN_FOOD_FACTS_READERS);
     for (const product of products) byBarcode.set(product.barcode, product);
   }
   return [...byBarcode.values()];

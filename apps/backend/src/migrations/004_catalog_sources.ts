@@ -22,6 +22,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     CREATE TABLE "catalogImports" (fingerprint text PRIMARY KEY);
 
+    -- The barcodes of rows that were too unclear to become spirits.
+    CREATE TABLE "looseBarcodes" (
+      barcode text PRIMARY KEY,
+      name text NOT NULL,
+      "bottleMl" integer
+    );
+
     -- Share-alike data, so it stays apart from spirits.
     CREATE TABLE "openFoodFacts" (
       barcode text PRIMARY KEY,
@@ -32,7 +39,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 }
 
 export async function down(db: Kysely<unknown>): Promise<void> {
-  await sql`DROP TABLE "openFoodFacts", "catalogImports", "starterNames", "importedSpirits", "spiritListings"`.execute(
+  await sql`DROP TABLE "openFoodFacts", "looseBarcodes", "catalogImports", "starterNames", "importedSpirits", "spiritListings"`.execute(
     db,
   );
 }

@@ -6,5 +6,6 @@ export interface CatalogSourceTables {
   starterNames: { name: string; spiritId: string };
   /** At most one row: a hash of the files that were imported last. */
   catalogImports: { fingerprint: string };
+  looseBarcodes: { barcode: string; name: string; bottleMl: number | null };
   openFoodFacts: { barcode: string; name: string; bottleMl: number | null };
 }

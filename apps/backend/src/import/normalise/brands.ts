@@ -1,6 +1,7 @@
 import { BRAND_GROUPS } from "../tables/brands";
 import { BRAND_ALIASES } from "../tables/brands/aliases";
 import type { BrandGroup } from "../tables/brands/brand";
+import { KIND_WORDS } from "../tables/kinds";
 import { list } from "../tables/list";
 import { keyOf, keySet, type Word } from "./words";
 
@@ -11,11 +12,8 @@ export interface Brand extends Pick<BrandGroup, "country" | "region" | "kind"> {
 
 const LONGEST_BRAND_WORDS = 6;
 /** Lists put these before a brand whether or not its label does. */
-const LEAD_INS = keySet(
-  list(
-    "the, tequila, mezcal, ron, rhum, rum, cognac, armagnac, calvados, grappa, pisco, amaro, vodka, gin",
-  ),
-);
+const ARTICLES = keySet(["the", "ron", "rhum"]);
+const KIND_LEAD_INS = keySet(KIND_WORDS.flatMap(([, words]) => list(words)));
 
 const BRANDS_BY_SPELLING = new Map(
   BRAND_GROUPS.flatMap(brandsIn).flatMap((brand) => {
@@ -26,26 +24,37 @@ const BRANDS_BY_SPELLING = new Map(
   }),
 );
 
-/** Finds the brand that a name begins with, however it is spaced, and makes it one word. */
-export function findBrand(words: Word[]): {
+interface BrandedName {
   brand: Brand | null;
   words: Word[];
-} {
-  const [first, ...rest] = words;
-  const found = leadingBrand(words);
-  if (found || !first || !LEAD_INS.has(first.key))
-    return found ?? { brand: null, words };
+}
+
+/** Finds a name's brand, however it is spaced, and makes it the first word. */
+export function findBrand(words: Word[]): BrandedName {
   return (
-    leadingBrand(
-      ["the", "ron", "rhum"].includes(first.key) ? rest : [...rest, first],
-    ) ?? {
-      brand: null,
-      words,
-    }
+    leadingBrand(words) ?? brandAfterLeadIn(words) ?? { brand: null, words }
   );
 }
 
-function leadingBrand(words: Word[]): { brand: Brand; words: Word[] } | null {
+/** "Calvados Boulard VSOP" and "Limoncello di Sorrento - Villa Massa" begin with their kind. */
+function brandAfterLeadIn(words: Word[]): BrandedName | null {
+  const [first, ...rest] = words;
+  if (!first) return null;
+  if (ARTICLES.has(first.key)) return leadingBrand(rest);
+  if (!KIND_LEAD_INS.has(first.key)) return null;
+
+  for (let start = 1; start < words.length; start++) {
+    const found = leadingBrand(words.slice(start));
+    if (found)
+      return {
+        ...found,
+        words: found.words.toSpliced(1, 0, ...words.slice(0, start)),
+      };
+  }
+  return null;
+}
+
+function leadingBrand(words: Word[]): BrandedName | null {
   for (
     let length = Math.min(words.length, LONGEST_BRAND_WORDS);
     length > 0;
@@ -53,11 +62,18 @@ function leadingBrand(words: Word[]): { brand: Brand; words: Word[] } | null {
   ) {
     const spelling = words
       .slice(0, length)
-      .map(({ text }) => keyOf(text.replace(/^(&|and)$/i, "")))
+      .map(({ key }) => (key === "and" ? "" : key))
       .join("");
     const brand = BRANDS_BY_SPELLING.get(withoutFinalS(spelling));
-    if (brand && words[length - 1]?.key !== "and")
-      return { brand, words: [brand.word, ...words.slice(length)] };
+    if (brand && words[length - 1]?.key !== "and") {
+      // New York writes "MACALLAN THE".
+      const hasLateArticle =
+        brand.word.text.startsWith("The ") && words[length]?.key === "the";
+      return {
+        brand,
+        words: [brand.word, ...words.slice(length + Number(hasLateArticle))],
+      };
+    }
   }
   return null;
 }

@@ -22,6 +22,8 @@ export function recase(words: Word[]): Word[] {
       next && !SMALL.has(next.key)
         ? KNOWN_POSSESSIVES.get(word.key)
         : undefined;
+    if (previous?.key === "de" && ["la", "las", "los"].includes(word.key))
+      return toWord(word.key);
     if (word.key === "no" && /^\d/.test(next?.key ?? "")) return toWord("No.");
     const text = isSmall
       ? word.text.toLowerCase()

@@ -18,7 +18,8 @@ export type DropReason =
   | "gift pack or multipack"
   | "private barrel"
   | "names only a brand or range"
-  | "name cannot be read";
+  | "name cannot be read"
+  | "too like another spirit to tell";
 
 const PACKS = phraseSet(PACK_WORDS);
 const PRIVATE_BARRELS = phraseSet(PRIVATE_BARREL_WORDS);
@@ -30,11 +31,12 @@ const SHELVES_OF_COCKTAILS = phraseSet(COCKTAIL_SHELVES);
 const SHELVES_OF_PACKS = phraseSet(PACK_SHELVES);
 
 /** "W/2 GLS", "DU/SHAKER", "W 2 CUPS", "/50ML". */
-const COMES_WITH = /\b(w|du) ?\/|\bw \d|\bwith \d|\/ ?\d+ ?ml/i;
+const COMES_WITH =
+  /\b(w|du) ?\/| \w{3} w (\d|holiday|glass)|\bwith \d|\/ ?\d+ ?ml/i;
 /** "3X20CL", "6-50ML". */
 const SEVERAL_BOTTLES = /\b\d+ ?x ?\d+ ?(cl|ml)|\b\d{1,2}[-/]\d+ ?ml/i;
 
-const WEAKEST_SPIRIT_ABV = 12;
+const WEAKEST_SPIRIT_ABV = 11;
 const FULL_STRENGTH_ABV = 39;
 
 export function reasonToDrop(

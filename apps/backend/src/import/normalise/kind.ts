@@ -22,7 +22,7 @@ const SHELVED = SHELVES.map(([kind, names]) => ({
   names: phraseSet(list(names)),
 }));
 const CASKS = keySet(CASK_WORDS);
-const CASK_LEAD_INS = keySet(["in", "ex", "with"]);
+const CASK_LEAD_INS = keySet(["in", "ex", "with", "au"]);
 
 /** Lists often shelve the kinds on the left under the wider ones on the right. */
 const FAMILIES: Partial<Record<string, string>> = {
@@ -88,22 +88,20 @@ export function classify(
 
   const named = kindsIn(withoutCasks(words), NAMED);
   const shelf = shelved && nounOf(shelved) !== "other" ? shelved : undefined;
-  // A name can hold two kinds, as "Glenmorangie Cognac" or "Rye Vodka" does.
-  const agreed =
-    branded &&
-    shelf &&
-    familyOf(branded) === familyOf(shelf) &&
-    familyOf(shelf) === "whisky" &&
-    (abvPct ?? 0) >= 40
-      ? shelf
-      : undefined;
-  const broad =
-    agreed ??
-    named[0] ??
-    shelf ??
-    branded ??
-    kindsIn(words, HINTED)[0] ??
-    UNKNOWN_KIND;
+  // "Glenmorangie Cognac" only names its cask, though a malt distillery may also make a gin.
+  const isMalt =
+    branded?.style === "single malt" &&
+    ["brandy", "rum", "tequila"].includes(
+      familyOf(named[0] ?? shelf ?? branded),
+    ) &&
+    !(named[0] && shelf && familyOf(named[0]) === familyOf(shelf));
+  const broad = isMalt
+    ? branded
+    : (named[0] ??
+      shelf ??
+      branded ??
+      kindsIn(words, HINTED)[0] ??
+      UNKNOWN_KIND);
   const narrow = [...named, branded, shelf].find(
     (kind) => kind && isSpecific(kind) && familyOf(kind) === familyOf(broad),
   );

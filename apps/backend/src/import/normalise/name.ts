@@ -27,12 +27,15 @@ const PACKAGING_PHRASES = phraseSet(PACKAGING);
 const WRAPPINGS = phraseSet(SPECIAL_WRAPPINGS);
 const NOTES = keySet(BRACKETED_NOTES);
 
+const QUOTED = /(?:^| )'(\w.*?)'(?= |$)/g;
 const BRACKETS = /\(([^)]*)\)?/g;
 const FORMER_NAME = /^\s*(was|formerly|aka)\b/i;
 const BOTTLE_SIZE =
   /(?<![\d.])(\d+ ?(ml|cl)|(1|3|\d?[.,]\d+) ?(l|lt|ltr|liter)|1\.75|750|375)\b/gi;
+const BOTTLE_SHAPE = / (round|square|(?<!to )glass)( giftbox| pet| mini)?\s*$/i;
 const PERCENTAGE = /\b\d+([.,]\d+)? ?%( ?(abv|vol|alc)\b)?/gi;
 const NUMBER_SIGN = /(#|\bn[or°º]\.?) ?(?=\d)/gi;
+const PROOF_SIGN = /(?<= )(\d{2,3}(?:\.\d)?)(?:P\b|°)/g;
 const NUMBER_THEN_UNIT = /(\d)(y|yo|yrs?|years?|pf|prf|proof|pks?|pack)\b/gi;
 const WORD_THEN_NUMBER = /(\p{Letter}{4,})(\d)/gu;
 const STOP_THEN_WORD = /\.(\p{Letter}{3,})/gu;
@@ -44,13 +47,17 @@ const SEPARATORS = /[,:;"“”*_~|!?–—[\]]|(?<=\w\w)\/|\/(?=\w\w)|\p{Contro
 export function readName(listed: string): Word[] {
   const text = listed
     .replace(/[’‘`´]|''/g, "'")
-    .replace(/[™®©]/g, "")
+    .replace(/[™®©\uFFFD]/g, "")
+    .replace(QUOTED, " $1 ")
     .replace(BRACKETS, (_, inside: string) =>
       isNote(inside) ? " " : ` ${inside} `,
     )
     .replace(BOTTLE_SIZE, " ")
+    .replace(BOTTLE_SHAPE, "")
+    .replace(/ LE( 20\d\d)?\s*$/, " Limited Edition$1")
     .replace(PERCENTAGE, " ")
     .replace(NUMBER_SIGN, " No. ")
+    .replace(PROOF_SIGN, "$1 proof")
     .replace(NUMBER_THEN_UNIT, "$1 $2")
     .replace(WORD_THEN_NUMBER, "$1 $2")
     .replace(STOP_THEN_WORD, ". $1")

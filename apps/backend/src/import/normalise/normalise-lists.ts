@@ -39,11 +39,20 @@ export function normaliseLists(lists: ProductList[]): {
   const read = lists.flatMap((list) =>
     list.rows.map((row) => draftOrDrop(list, row)),
   );
-  const drafts = read.filter((outcome) => typeof outcome !== "string");
+  // A mended name can turn out to be a gift pack's.
+  const repaired = repairNames(read.filter(isDraft)).map(
+    (draft) => reasonToDrop(draft.row, draft.words, draft.shelf) ?? draft,
+  );
   return {
-    listings: repairNames(drafts).map(toListing),
-    drops: read.filter((outcome) => typeof outcome === "string"),
+    listings: repaired.filter(isDraft).map(toListing),
+    drops: [...read, ...repaired].filter(
+      (outcome) => typeof outcome === "string",
+    ),
   };
+}
+
+function isDraft(outcome: Draft | DropReason): outcome is Draft {
+  return typeof outcome !== "string";
 }
 
 function draftOrDrop(

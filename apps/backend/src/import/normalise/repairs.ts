@@ -118,15 +118,13 @@ export function correctTypos(words: Word[], vocabulary: Vocabulary): Word[] {
   return [brand, ...words.slice(1).map(correct)];
 }
 
-/** Whether a rare run of consonants, such as "RMRNRS", is left after the brand. */
+/** Whether something like "RMRNRS" or "CHARD." is left after the brand. */
 export function hasShortForm(words: Word[], vocabulary: Vocabulary): boolean {
+  const looksShortened = ({ key, text }: Word): boolean =>
+    /^[^aeiouy\d]{2,}$|[^aeiouyh\d]{5}/.test(key) || /^\w{3,}\.$/.test(text);
   return words
     .slice(1)
-    .some(
-      (word) =>
-        /^[^aeiouy\d]{2,}$|[^aeiouyh\d]{5}/.test(word.key) &&
-        !vocabulary.isWhole(word),
-    );
+    .some((word) => looksShortened(word) && !vocabulary.isWhole(word));
 }
 
 /** Woodford Reserve's "MC" is what its other names call "Master's Collection". */

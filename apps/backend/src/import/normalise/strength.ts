@@ -1,4 +1,4 @@
-import type { Publisher } from "../sources/publishers";
+import { isCareless, type Publisher } from "../sources/publishers";
 import type { Kind } from "../tables/kinds";
 import { keySet, type Word } from "./words";
 
@@ -13,8 +13,6 @@ const CASK_STRENGTH = keySet([
   "barrel proof",
   "barrel strength",
 ]);
-/** These lists give the ABV of some bottles where the proof should be. */
-const CARELESS_LISTS: Publisher[] = ["iowa", "new-york"];
 
 export function isCaskStrength(words: Word[]): boolean {
   return words.some(({ key }) => CASK_STRENGTH.has(key));
@@ -47,9 +45,7 @@ export function believableAbv(
     "citrus",
     "vanilla",
   ].includes(style ?? "");
-  return isPlain &&
-    abvPct < IMPOSSIBLY_WEAK_ABV &&
-    CARELESS_LISTS.includes(publisher)
+  return isPlain && abvPct < IMPOSSIBLY_WEAK_ABV && isCareless(publisher)
     ? null
     : abvPct;
 }

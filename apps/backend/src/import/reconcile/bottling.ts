@@ -2,13 +2,15 @@ import { familyOf, isSpecific, nounOf } from "../normalise/kind";
 import type { Listing } from "../normalise/listing";
 import type { Kind } from "../tables/kinds";
 import { commonest } from "../tally";
-import { tellingWords } from "./name-keys";
+import { essentialWords, marksExpression, tellingWords } from "./name-keys";
 
 /** Listings that are taken to be one spirit, with what they agree on. */
 export interface Bottling {
   listings: Listing[];
   /** The telling words of each different name among them. */
   names: string[][];
+  /** The essential words of the name that has most of them. */
+  fullestName: string[];
   kind: Kind;
   isKindNamed: boolean;
   abvPct: number | null;
@@ -28,6 +30,27 @@ export function listCount({ listings }: Bottling): number {
   return new Set(listings.map(({ source }) => source)).size;
 }
 
+export function hasKnownBrand({ listings }: Bottling): boolean {
+  return listings.some(({ brand }) => brand);
+}
+
+/** Its name is nothing but a brand. One that we do not know may run to two words. */
+export function isBare(bottling: Bottling): boolean {
+  const [, ...rest] = bottling.fullestName;
+  return (
+    rest.length <= (hasKnownBrand(bottling) ? 0 : 1) &&
+    !rest.some(marksExpression)
+  );
+}
+
+/** "Rendezvous Rye" names one bottle of a brand, where "Rye" or "Reposado" could cover several. */
+export function hasOwnName(bottling: Bottling): boolean {
+  const brandWords = hasKnownBrand(bottling) ? 1 : 2;
+  return bottling.fullestName
+    .slice(brandWords)
+    .some((word) => !marksExpression(word));
+}
+
 /** A list with a shelf for rye often leaves the word out of the name. */
 function namesOf(listing: Listing): string[][] {
   const name = tellingWords(listing);
@@ -39,9 +62,14 @@ function namesOf(listing: Listing): string[][] {
 function summarise(listings: Listing[], names: string[][]): Bottling {
   // Iowa rounds its proofs, and gives some as ABV.
   const exact = listings.filter(({ source }) => source !== "iowa");
+  const distinct = [
+    ...new Map(names.map((name) => [name.join(" "), name])).values(),
+  ];
   return {
     listings,
-    names: [...new Map(names.map((name) => [name.join(" "), name])).values()],
+    names: distinct,
+    fullestName:
+      distinct.map(essentialWords).sort((a, b) => b.length - a.length)[0] ?? [],
     kind: agreedKind(listings),
     isKindNamed: listings.some(({ isKindNamed }) => isKindNamed),
     abvPct:

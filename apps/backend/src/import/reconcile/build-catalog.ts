@@ -1,14 +1,13 @@
-import { foldText } from "@copita/common/fold";
-import { describeKind } from "@copita/common/styles";
 import type { DropReason } from "../normalise/exclusions";
 import { type KnownSpirit, listingsOf } from "../normalise/known-spirits";
 import type { Listing } from "../normalise/listing";
-import { groupBy } from "../tally";
+import type { NamedBarcode } from "../sources/list-row";
 import { awardBarcodes, type SizedBarcode } from "./barcodes";
-import type { Bottling } from "./bottling";
+import { type Bottling, isBare } from "./bottling";
 import { describe, type Description } from "./describe";
+import { findDoubtful } from "./doubtful";
 import { foldListings } from "./fold-listings";
-import { findVague } from "./fuller-names";
+import { tellNamesakesApart } from "./namesakes";
 import { shareWithinRanges } from "./ranges";
 
 export interface CatalogEntry {
@@ -19,74 +18,72 @@ export interface CatalogEntry {
   spiritId: string | null;
 }
 
+interface BuiltCatalog {
+  entries: CatalogEntry[];
+  /** One for each listing that was left out. */
+  drops: DropReason[];
+  /** The barcodes of those listings. */
+  looseBarcodes: NamedBarcode[];
+}
+
 export function buildCatalog(
   listings: Listing[],
   known: KnownSpirit[],
-): { entries: CatalogEntry[]; drops: DropReason[] } {
-  const { kept, drops } = dropUnfit(
-    foldListings([...known.flatMap(listingsOf), ...listings]),
-  );
-  const barcodes = awardBarcodes(kept);
-  const descriptions = shareWithinRanges(
-    new Map(kept.map((bottling) => [bottling, describe(bottling)])),
+): BuiltCatalog {
+  const bottlings = foldListings([...known.flatMap(listingsOf), ...listings]);
+  const barcodes = awardBarcodes(bottlings);
+  const unfit = findUnfit(bottlings, (bottling) => barcodes.has(bottling));
+  const described = new Map(
+    bottlings
+      .filter((bottling) => !unfit.has(bottling))
+      .map((bottling) => [bottling, describe(bottling)]),
   );
 
-  const entries = [...descriptions].map(([bottling, description]) => ({
-    description,
-    barcodes: barcodes.get(bottling) ?? [],
-    listingKeys: bottling.listings
-      .filter(({ source }) => source !== "catalog")
-      .map(({ key }) => key),
-    spiritId: bottling.spiritId,
-  }));
   return {
-    entries: tellNamesakesApart(entries).filter(
-      ({ listingKeys }) => listingKeys.length > 0,
+    entries: [...tellNamesakesApart(shareWithinRanges(described))]
+      .map(([bottling, description]) => ({
+        description,
+        barcodes: barcodes.get(bottling) ?? [],
+        listingKeys: bottling.listings
+          .filter(({ source }) => source !== "catalog")
+          .map(({ key }) => key),
+        spiritId: bottling.spiritId,
+      }))
+      .filter(({ listingKeys }) => listingKeys.length > 0),
+    drops: [...unfit].flatMap(([bottling, reason]) =>
+      bottling.listings.map(() => reason),
     ),
-    drops,
-  };
-}
-
-function dropUnfit(bottlings: Bottling[]): {
-  kept: Bottling[];
-  drops: DropReason[];
-} {
-  const vague = findVague(bottlings);
-  const reasonToDrop = (bottling: Bottling): DropReason | null => {
-    if (vague.has(bottling)) return "names only a brand or range";
-    return bottling.listings.every(({ isGarbled }) => isGarbled)
-      ? "name cannot be read"
-      : null;
-  };
-  return {
-    kept: bottlings.filter((bottling) => !reasonToDrop(bottling)),
-    drops: bottlings.flatMap((bottling) =>
-      bottling.listings.flatMap(() => reasonToDrop(bottling) ?? []),
+    looseBarcodes: [...unfit.keys()].flatMap((bottling) =>
+      (barcodes.get(bottling) ?? []).map((barcode) => ({
+        ...barcode,
+        name: describe(bottling).name,
+      })),
     ),
   };
 }
 
-/** Of different bottles with one name, the best known keeps it and the rest say how they differ. */
-function tellNamesakesApart(entries: CatalogEntry[]): CatalogEntry[] {
-  return [
-    ...groupBy(entries, ({ description }) =>
-      foldText(description.name),
-    ).values(),
-  ].flatMap(([first, ...rest]) => {
-    if (!first) return [];
-    const renamed = rest.map((entry) => {
-      const { name, type, abvPct } = entry.description;
-      const differsInStrength =
-        type === first.description.type && abvPct !== first.description.abvPct;
-      const difference =
-        differsInStrength && abvPct
-          ? `${abvPct}%`
-          : describeKind(entry.description);
-      return {
-        ...entry,
-        description: { ...entry.description, name: `${name} (${difference})` },
-      };
-    });
-    return [first, ...renamed];
-  });
+function findUnfit(
+  bottlings: Bottling[],
+  hasBarcode: (bottling: Bottling) => boolean,
+): Map<Bottling, DropReason> {
+  const unfit = new Map<Bottling, DropReason>();
+  for (const bottling of bottlings) {
+    if (bottling.spiritId) continue;
+    if (
+      bottling.fullestName.length === 0 ||
+      bottling.listings.every(({ isGarbled }) => isGarbled)
+    )
+      unfit.set(bottling, "name cannot be read");
+  }
+  for (const bottling of findDoubtful(
+    bottlings.filter((bottling) => !unfit.has(bottling)),
+    hasBarcode,
+  ))
+    unfit.set(
+      bottling,
+      isBare(bottling)
+        ? "names only a brand or range"
+        : "too like another spirit to tell",
+    );
+  return unfit;
 }

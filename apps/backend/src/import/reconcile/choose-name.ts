@@ -10,8 +10,8 @@ import {
   SCOTCH_DESCRIPTIONS,
 } from "../tables/wording";
 import { groupBy } from "../tally";
-import type { Bottling } from "./bottling";
-import { essentialWords, marksExpression, tellingWords } from "./name-keys";
+import { type Bottling, isBare } from "./bottling";
+import { essentialWords, tellingWords } from "./name-keys";
 
 const SHORTER_WORDINGS = phraseBook(
   Object.entries(LONG_WINDED).map(([long, short]) => [long, toWords(short)]),
@@ -31,7 +31,8 @@ const MERIT = {
 };
 
 /** The name that says most of what the lists agree on, tidied for members to read. */
-export function chooseName({ listings, kind }: Bottling): Word[] {
+export function chooseName(bottling: Bottling): Word[] {
+  const { listings, kind } = bottling;
   const [best] = [...groupBy(listings, ({ words }) => textOf(words)).values()]
     .flatMap((alike) =>
       alike
@@ -42,8 +43,12 @@ export function chooseName({ listings, kind }: Bottling): Word[] {
   if (!best) return [];
 
   const words = tidy(best.listing);
+  // "Pravda" says less than "Pravda Vodka".
   const needsNoun =
-    isBare(best.listing) && ["vodka", "gin", "rum"].includes(kind.type);
+    isBare(bottling) &&
+    !best.listing.isKindNamed &&
+    !best.listing.brand?.word.key.endsWith(kind.type) &&
+    ["vodka", "gin", "rum"].includes(kind.type);
   return needsNoun ? [...words, toWord(capitalise(nounOf(kind)))] : words;
 }
 
@@ -60,19 +65,12 @@ function meritOf(listing: Listing, alike: Listing[]): number {
   );
 }
 
-/** "Pravda" says less than "Pravda Vodka". */
-function isBare(listing: Listing): boolean {
-  const [, ...rest] = tellingWords(listing);
-  return (
-    !listing.isKindNamed &&
-    rest.length <= (listing.brand ? 0 : 1) &&
-    !rest.some(marksExpression)
-  );
-}
-
 function tidy({ words, brand }: Listing): Word[] {
   const isScotchMalt =
-    brand?.kind?.style === "single malt" && brand.country === "GB";
+    brand?.kind?.style === "single malt" &&
+    brand.country === "GB" &&
+    words.slice(1).some(({ key }) => !SCOTCH_WORDS.has(key));
+  const brandKeys = toWords(brand?.word.text ?? "").map(({ key }) => key);
   const tidied = replacePhrases(words, SHORTER_WORDINGS).filter(
     ({ key }, index, all) => {
       const isSuffix =
@@ -85,7 +83,14 @@ function tidy({ words, brand }: Listing): Word[] {
         index > 1 &&
         key.length > 3 &&
         all.findIndex((word) => word.key === key) < index;
-      return !isSuffix && !isRepeat && !(isScotchMalt && SCOTCH_WORDS.has(key));
+      const repeatsBrand =
+        index > 0 && key.length > 3 && brandKeys.includes(key);
+      return (
+        !isSuffix &&
+        !isRepeat &&
+        !repeatsBrand &&
+        !(isScotchMalt && SCOTCH_WORDS.has(key))
+      );
     },
   );
   return tidied.slice(

@@ -1,11 +1,12 @@
 import type { SpiritFacts } from "@copita/validators/spirit";
-import type { Listing } from "../normalise/listing";
+
 import { ageOf } from "../normalise/numbers";
 import { styleOf } from "../normalise/style";
 import { textOf } from "../normalise/words";
 import { commonest } from "../tally";
-import type { Bottling } from "./bottling";
+import { type Bottling, hasKnownBrand, listCount } from "./bottling";
 import { chooseName } from "./choose-name";
+import { isGeneric } from "./name-keys";
 import { originOf } from "./origin";
 import { producerOf } from "./producers";
 
@@ -16,28 +17,47 @@ export interface Description extends SpiritFacts {
 
 /** Starter bottles have 60 or more. */
 const TOP_POPULARITY = 59;
+const POINTS_PER_FURTHER_LIST = 7;
+const POINTS_PER_SIZE = 3;
 
 export function describe(bottling: Bottling): Description {
   const { listings, kind, abvPct } = bottling;
   const words = chooseName(bottling);
   const style = styleOf(kind, words);
+  const producer = producerOf(listings);
   return {
-    name: textOf(words),
+    name:
+      producer && lacksBrand(bottling)
+        ? `${producer} ${textOf(words)}`
+        : textOf(words),
     type: kind.type,
     style,
-    producer: producerOf(listings),
+    producer,
     ...originOf(bottling, style),
     abvPct: abvPct && Math.round(abvPct * 100) / 100,
     ageYears:
       ageOf(words) ?? commonest(listings.map(({ words }) => ageOf(words))),
     officialNotes: commonest(listings.map(({ notes }) => notes)),
-    popularity: popularityOf(listings),
+    popularity: popularityOf(bottling),
   };
 }
 
-function popularityOf(listings: Listing[]): number {
-  const lists = new Set(listings.map(({ source }) => source)).size;
-  const sizes = new Set(listings.flatMap(({ bottleMl }) => bottleMl ?? []))
-    .size;
-  return Math.min(TOP_POPULARITY, 7 * (lists - 1) + 3 * sizes);
+function popularityOf(bottling: Bottling): number {
+  const sizes = new Set(
+    bottling.listings.flatMap(({ bottleMl }) => bottleMl ?? []),
+  ).size;
+  return Math.min(
+    TOP_POPULARITY,
+    POINTS_PER_FURTHER_LIST * (listCount(bottling) - 1) +
+      POINTS_PER_SIZE * sizes,
+  );
+}
+
+/** Some lists give "Crème de Pêche" or "Sloe Gin" and leave the maker to another column. */
+function lacksBrand(bottling: Bottling): boolean {
+  return (
+    !hasKnownBrand(bottling) &&
+    listCount(bottling) === 1 &&
+    bottling.fullestName.every(isGeneric)
+  );
 }

@@ -1,15 +1,25 @@
 import { ageOf } from "../normalise/numbers";
+import { hasDigit } from "../normalise/words";
 import { groupBy } from "../tally";
-import { type Bottling, joinBottlings, listCount } from "./bottling";
-import { essentialWords, isFlavour, marksExpression } from "./name-keys";
 import {
+  type Bottling,
+  hasKnownBrand,
+  hasOwnName,
+  isBare,
+  joinBottlings,
+  listCount,
+} from "./bottling";
+import { marksExpression, meansAged } from "./name-keys";
+import { differOnlyByOmission, namesClash } from "./resemblance";
+import {
+  factsMatch,
   isUnusualStrength,
-  kindsFit,
+  shareAList,
   soldSideBySide,
-  strengthsMatch,
 } from "./sameness";
 
 const MOST_WORDS_LEFT_OFF = 2;
+const MOST_WITH_A_RARE_WORD = 8;
 
 interface FullerName {
   bottling: Bottling;
@@ -24,12 +34,14 @@ export function joinFullerNames(bottlings: Bottling[]): Bottling[] {
     const [only, ...others] = fullerNamesOf(short).filter((fuller) =>
       couldBe(short, fuller),
     );
-    const [ours, theirs] = [
-      joined.get(short),
-      only && joined.get(only.bottling),
-    ];
-    if (!only || others.length > 0 || !ours || !theirs) continue;
-    if ((ours.spiritId && theirs.spiritId) || soldSideBySide(ours, theirs))
+    if (!only || others.length > 0) continue;
+    const [ours, theirs] = [joined.get(short), joined.get(only.bottling)];
+    if (
+      !ours ||
+      !theirs ||
+      (ours.spiritId && theirs.spiritId) ||
+      soldSideBySide(ours, theirs)
+    )
       continue;
     joined.set(only.bottling, joinBottlings(theirs, ours));
     joined.delete(short);
@@ -37,95 +49,68 @@ export function joinFullerNames(bottlings: Bottling[]): Bottling[] {
   return [...joined.values()];
 }
 
-/** Names such as a bare "Glenfiddich", which could be any of several bottles and have no barcode to say which. */
-export function findVague(bottlings: Bottling[]): Set<Bottling> {
-  const fullerNamesOf = indexNames(bottlings);
-  return new Set(
-    bottlings.filter((bottling) => {
-      const { listings, spiritId, abvPct } = bottling;
-      if (spiritId) return false;
-      const fuller = fullerNamesOf(bottling).filter(
-        (other) =>
-          !soldSideBySide(bottling, other.bottling) &&
-          !isFlavourOf(bottling, other),
-      );
-      if (listings.every(({ source }) => source === "new-york"))
-        return fuller.length > 0 || (abvPct === null && isBare(bottling));
-      return (
-        isBare(bottling) &&
-        fuller.length > 1 &&
-        listCount(bottling) === 1 &&
-        listings.every(({ barcodes }) => barcodes.length === 0)
-      );
-    }),
-  );
-}
-
-/** Finds the bottlings of the same kind and strength whose names have all of one's words, and more. */
+/** Finds the bottlings that one could be: their names have all of its words, and no fact rules them out. */
 function indexNames(bottlings: Bottling[]): (short: Bottling) => FullerName[] {
   const byWord = groupBy(bottlings, ({ names }) => [...new Set(names.flat())]);
   return (short) => {
-    const name = fullestName(short);
-    const [rarest = []] = name
+    const name = short.fullestName;
+    const [sharers = []] = name
       .map((word) => byWord.get(word) ?? [])
       .sort((a, b) => a.length - b.length);
-    return rarest.flatMap((bottling) => {
-      const [fuller] = bottling.names
-        .filter(
-          (theirs) =>
-            name.every((word) => theirs.includes(word)) &&
-            (name.length > 1 || theirs[0] === name[0]),
-        )
-        .map(essentialWords)
-        .sort((a, b) => a.length - b.length);
-      if (
-        bottling === short ||
-        !fuller ||
-        !strengthsMatch(short, bottling) ||
-        !kindsFit(short, bottling)
+    // Only a name that nobody else would use may follow a producer's, as in "Orendain Ollitas".
+    const isUnmistakable =
+      name.length > 1 &&
+      (hasKnownBrand(short) || sharers.length <= MOST_WITH_A_RARE_WORD);
+    const holdsName = (theirs: string[]): boolean =>
+      name.every((word) => theirs.includes(word)) &&
+      (isUnmistakable || name.includes(theirs[0] ?? ""));
+
+    return sharers
+      .filter((other) => other !== short && other.names.some(holdsName))
+      .filter(
+        (other) =>
+          factsMatch(short, other) &&
+          !namesClash(short, other) &&
+          !soldSideBySide(short, other),
       )
-        return [];
-      return {
+      .map((bottling) => ({
         bottling,
-        extraWords: fuller.filter((word) => !name.includes(word)),
-      };
-    });
+        extraWords: bottling.fullestName.filter((word) => !name.includes(word)),
+      }));
   };
 }
 
-function couldBe(
-  short: Bottling,
-  { bottling, extraWords }: FullerName,
-): boolean {
-  const ages = bottling.listings.map(({ words }) => String(ageOf(words)));
-  const leftOff = extraWords.filter((word) => !ages.includes(word));
-  if (
-    leftOff.length > MOST_WORDS_LEFT_OFF ||
-    leftOff.some(marksExpression) ||
-    soldSideBySide(short, bottling)
-  )
+function couldBe(short: Bottling, fuller: FullerName): boolean {
+  const { bottling } = fuller;
+  const leftOff = wordsLeftOff(short, fuller);
+  if (leftOff.length > MOST_WORDS_LEFT_OFF || leftOff.some(marksExpression))
     return false;
 
-  const hasOddStrength =
-    short.abvPct === bottling.abvPct && isUnusualStrength(short.abvPct);
-  if (isBare(short))
-    return hasOddStrength && listCount(short) <= listCount(bottling);
   // A longer name that fewer lists carry is more likely a special edition.
-  return leftOff.length === 0 || listCount(short) <= listCount(bottling);
+  const isAsWellKnown = listCount(bottling) >= listCount(short);
+  if (hasOwnName(short)) return isAsWellKnown || !shareAList(short, bottling);
+
+  const shareUnusualStrength =
+    short.abvPct === bottling.abvPct && isUnusualStrength(short.abvPct);
+  if (isBare(short) || fuller.extraWords.some(hasDigit))
+    return (
+      isAsWellKnown &&
+      shareUnusualStrength &&
+      differOnlyByOmission(bottling, short)
+    );
+  return isAsWellKnown || leftOff.length === 0;
 }
 
-function fullestName({ names }: Bottling): string[] {
-  return names.map(essentialWords).sort((a, b) => b.length - a.length)[0] ?? [];
-}
-
-/** Says nothing but a brand. A brand that we do not know may have two words. */
-function isBare(bottling: Bottling): boolean {
-  const [, ...rest] = fullestName(bottling);
-  const brandIsKnown = bottling.listings.some(({ brand }) => brand);
-  return rest.length <= (brandIsKnown ? 0 : 1) && !rest.some(marksExpression);
-}
-
-/** A plain vodka is a bottle of its own beside the flavours, but there is no plain liqueur. */
-function isFlavourOf({ kind }: Bottling, { extraWords }: FullerName): boolean {
-  return kind.type !== "other" && extraWords.some(isFlavour);
+/** An age does not count, and nor does a word that only repeats it. */
+function wordsLeftOff(
+  short: Bottling,
+  { bottling, extraWords }: FullerName,
+): string[] {
+  const ages = bottling.listings.map(({ words }) => String(ageOf(words)));
+  const isAgedRum =
+    short.kind.type === "rum" &&
+    short.fullestName.some((word) => ages.includes(word));
+  return extraWords.filter(
+    (word) => !ages.includes(word) && !(isAgedRum && meansAged(word)),
+  );
 }

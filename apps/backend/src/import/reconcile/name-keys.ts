@@ -3,13 +3,17 @@ import type { Listing } from "../normalise/listing";
 import { proofWordOf } from "../normalise/numbers";
 import { hasDigit, keyOf, keySet } from "../normalise/words";
 import {
+  ALTERNATIVE_WORDS,
+  DESCRIPTIVE_WORDS,
   EXPRESSION_WORDS,
   FILLER_WORDS,
   OPTIONAL_WORDS,
   SYNONYMS,
   VARIETY_WORDS,
+  WORDS_FOR_AGED,
 } from "../tables/comparison";
 import { FLAVOURS } from "../tables/flavours";
+import type { Kind } from "../tables/kinds";
 import { list } from "../tables/list";
 
 const CANONICAL = new Map(
@@ -21,6 +25,9 @@ const FILLER = keySet(FILLER_WORDS);
 const OPTIONAL = canonicalSet(OPTIONAL_WORDS);
 const EXPRESSIONS = canonicalSet(EXPRESSION_WORDS);
 const VARIETIES = canonicalSet(VARIETY_WORDS);
+export const ALTERNATIVES = ALTERNATIVE_WORDS.map(canonicalSet);
+const DESCRIPTIVE = canonicalSet(DESCRIPTIVE_WORDS);
+const AGED = canonicalSet(WORDS_FOR_AGED);
 const FLAVOUR_WORDS = canonicalSet(FLAVOURS);
 /** Filler, except in "Rum Cask" and the like. */
 const CASK_SPIRITS = keySet(
@@ -28,7 +35,7 @@ const CASK_SPIRITS = keySet(
 );
 
 /** The words of a name that can tell one bottle from another, without its proof. */
-export function tellingWords({ words, abvPct }: Listing): string[] {
+export function tellingWords({ words, abvPct, kind }: Listing): string[] {
   const proof = proofWordOf(words, abvPct);
   const outsideCasks = withoutCasks(words);
   const telling = words.filter(
@@ -37,7 +44,11 @@ export function tellingWords({ words, abvPct }: Listing): string[] {
       (!FILLER.has(word.key) ||
         (CASK_SPIRITS.has(word.key) && !outsideCasks.includes(word))),
   );
-  return [...new Set(telling.map(({ key }) => canonical(key)))];
+  return [
+    ...new Set(
+      telling.map(({ key }) => canonical(isUnaged(key, kind) ? "blanco" : key)),
+    ),
+  ];
 }
 
 /** The first word is the brand's, so it always counts. */
@@ -64,6 +75,25 @@ export function marksVariety(word: string): boolean {
 
 export function isFlavour(word: string): boolean {
   return FLAVOUR_WORDS.has(word);
+}
+
+export function isGeneric(word: string): boolean {
+  return OPTIONAL.has(word) || marksVariety(word);
+}
+
+export function onlyDescribes(word: string): boolean {
+  return DESCRIPTIVE.has(word);
+}
+
+export function meansAged(word: string): boolean {
+  return AGED.has(word);
+}
+
+function isUnaged(key: string, { type }: Kind): boolean {
+  return (
+    (type === "rum" || type === "tequila") &&
+    (key === "white" || key === "light")
+  );
 }
 
 function canonical(key: string): string {

@@ -19,12 +19,16 @@ export function originOf(
       brand?.kind?.type === "whisky" && kind.type === "rum" ? null : brand,
     ),
     ...whiskies.map(({ words }) => whiskyOriginIn(words)),
-    ...listings.map(({ origin }) => origin),
+    ...listings.map(({ source, origin }) =>
+      source === "new-york" ? null : origin,
+    ),
     // Iowa shelves every malt as Scotch.
     ...whiskies.map(({ source, shelf }) =>
       source === "iowa" ? null : whiskyOriginIn(shelf),
     ),
     ...listings.map(domesticShelf),
+    // New York calls some imports domestic.
+    ...listings.map(({ origin }) => origin),
   ];
   const country = surestFirst.find((clue) => clue?.country)?.country ?? null;
   const regions = surestFirst.flatMap(

@@ -22,8 +22,22 @@ export function producerOf(listings: Listing[]): string | null {
     commonest(
       listings.map(({ producer }) => producer && withoutLegalForm(producer)),
     ) ??
+    commonest(listings.map(distilleryInName)) ??
     commonest(listings.map(vendorAsProducer))
   );
+}
+
+/** As in "Fox Tail Distillery Pear Brandy". */
+function distilleryInName({ words }: Listing): string | null {
+  const end = words.findIndex(({ key }) =>
+    ["distillery", "distilling", "branneri"].includes(key),
+  );
+  const isRange = ["edition", "series", "reserve", "exclusive"].includes(
+    words[end + 1]?.key ?? "",
+  );
+  return end > 0 && end <= 3 && !isRange
+    ? textOf(words.slice(0, end + 1))
+    : null;
 }
 
 /** A vendor is believed to be the producer only if it is a distillery, or the bottle bears its name. */

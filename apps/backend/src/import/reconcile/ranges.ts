@@ -33,9 +33,11 @@ export function shareWithinRanges(
 }
 
 /** A range is the spirits of one family whose names begin alike. */
-function rangeOf({ names: [name = []], kind }: Bottling): string {
-  const [first = "", second = ""] = name;
+function rangeOf({ fullestName, kind }: Bottling): string {
+  const [first = "", second = ""] = fullestName;
   const brand =
-    first.length > 6 || marksExpression(second) ? first : `${first} ${second}`;
+    first.length > 4 && (second === "" || marksExpression(second))
+      ? first
+      : `${first} ${second}`;
   return `${brand} ${familyOf(kind)}`;
 }

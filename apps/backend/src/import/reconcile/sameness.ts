@@ -1,7 +1,8 @@
 import { familyOf, isSpecific, nounOf } from "../normalise/kind";
 import { isYear, proofWordOf } from "../normalise/numbers";
 import { isCaskStrength } from "../normalise/strength";
-import type { Bottling } from "./bottling";
+import { isCareless } from "../sources/publishers";
+import { type Bottling, isBare } from "./bottling";
 
 const ROUNDING_ABV = 0.55;
 /** Tanqueray is 47.3% in one market and 40% in another. */
@@ -11,13 +12,17 @@ const EARLIEST_VINTAGE = 1950;
 const COMMON_STRENGTHS = [
   15, 17, 20, 21, 25, 30, 35, 37.5, 38, 40, 42, 43, 45, 46, 50,
 ];
+const EXPORT_STRENGTHS = [37.5, 38, 40, 43];
 const FULL_STRENGTH_ABV = 40;
 /** One list's liqueur or moonshine is another's flavoured whisky. */
 const LOOSE_FAMILIES = ["liqueur", "moonshine", "neutral spirit"];
-const LISTS_WITH_DUPLICATES = ["iowa", "new-york"];
+
+export function factsMatch(a: Bottling, b: Bottling): boolean {
+  return strengthsMatch(a, b) && kindsFit(a, b);
+}
 
 /** An unknown strength matches any. */
-export function strengthsMatch(a: Bottling, b: Bottling): boolean {
+function strengthsMatch(a: Bottling, b: Bottling): boolean {
   if (a.abvPct === null || b.abvPct === null) return true;
   const theirs = strengthsOf(b);
   return strengthsOf(a).some((one) =>
@@ -25,15 +30,12 @@ export function strengthsMatch(a: Bottling, b: Bottling): boolean {
   );
 }
 
-export function kindsFit(a: Bottling, b: Bottling): boolean {
+function kindsFit(a: Bottling, b: Bottling): boolean {
   const families = [familyOf(a.kind), familyOf(b.kind)];
   if (nounOf(a.kind) === nounOf(b.kind) || families.includes("other"))
     return true;
   if (soldSideBySide(a, b)) return false;
-  if (families[0] === families[1])
-    return [a, b].some(
-      ({ kind, isKindNamed }) => !isKindNamed || !isSpecific(kind),
-    );
+  if (families[0] === families[1]) return [a, b].some(couldBeNarrower);
 
   const isSweetened = [a, b].every(
     ({ abvPct }) => abvPct !== null && abvPct < FULL_STRENGTH_ABV,
@@ -44,11 +46,20 @@ export function kindsFit(a: Bottling, b: Bottling): boolean {
   );
 }
 
+/** "Pellehaut Réserve Brandy" may be an armagnac, but a brand's plain "Whiskey" is not its bourbon. */
+function couldBeNarrower(bottling: Bottling): boolean {
+  const { kind, isKindNamed } = bottling;
+  return (
+    !isKindNamed ||
+    (!isSpecific(kind) && !(kind.type === "whisky" && isBare(bottling)))
+  );
+}
+
 /** A list that carries both in one size is selling two different bottles. */
 export function soldSideBySide(a: Bottling, b: Bottling): boolean {
   return a.listings.some(
     (ours) =>
-      !LISTS_WITH_DUPLICATES.includes(ours.source) &&
+      !isCareless(ours.source) &&
       b.listings.some(
         (theirs) =>
           theirs.file === ours.file &&
@@ -71,22 +82,34 @@ export function isUnusualStrength(abvPct: number | null): boolean {
 
 /** For two bottlings of one name and different strengths. */
 export function differOnlyByMarket(a: Bottling, b: Bottling): boolean {
-  const variesByBatch = b.listings.some(({ words }) => isCaskStrength(words));
+  const isAnyGapLikely = b.listings.every(
+    ({ words, source }) => isCaskStrength(words) || source === "iowa",
+  );
   return (
     familyOf(a.kind) === familyOf(b.kind) &&
     (nounOf(a.kind) === nounOf(b.kind) || !a.isKindNamed || !b.isKindNamed) &&
-    (variesByBatch ||
+    (isAnyGapLikely ||
       Math.abs((a.abvPct ?? 0) - (b.abvPct ?? 0)) <= BETWEEN_MARKETS_ABV) &&
     ![a, b].some((bottling) => isNamedForProof(bottling) || isVintage(bottling))
   );
 }
 
-function isNamedForProof({ listings }: Bottling): boolean {
-  // New York gives every label's proof apart from its name.
-  const named = listings.filter(({ source }) => source !== "new-york");
+/** The narrower form of that, for names that are only alike: 40% at home and 43% abroad, say. */
+export function haveExportStrengths(a: Bottling, b: Bottling): boolean {
   return (
-    named.length > 0 &&
-    named.every(({ words, abvPct }) => proofWordOf(words, abvPct))
+    [a, b].every(({ abvPct }) => EXPORT_STRENGTHS.includes(abvPct ?? 0)) &&
+    differOnlyByMarket(a, b) &&
+    !shareAList(a, b)
+  );
+}
+
+function isNamedForProof({ listings }: Bottling): boolean {
+  const silent = listings.filter(
+    ({ words, abvPct }) => !proofWordOf(words, abvPct),
+  );
+  return (
+    silent.length < listings.length &&
+    silent.every(({ source }) => isCareless(source))
   );
 }
 

@@ -15,10 +15,13 @@ const HEADINGS = {
   abv: ["PRODUCT_ALCOHOL_PERCENT"],
 };
 
+const NAME_LENGTH = 60;
+
 export function readBritishColumbia(file: Uint8Array): ListRow[] {
   return readCsv(file, HEADINGS).map((cell) => ({
     code: cell("code"),
-    name: cell("name"),
+    name: cell("name").replace(/^\W*REPACK\W*/, ""),
+    isCut: cell("name").length === NAME_LENGTH,
     category: `${cell("aisle")} ${cell("category")}`,
     isOtherDrink: cell("department").toLowerCase() !== "spirits",
     isPack: Number(cell("containers")) > 1,

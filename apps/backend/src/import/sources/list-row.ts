@@ -30,3 +30,10 @@ export type Reader<Row> = (file: Uint8Array) => Row[] | Promise<Row[]>;
 
 /** A publisher's readers, by the file extension that each takes. */
 export type Readers<Row> = Partial<Record<string, Reader<Row>>>;
+
+/** A barcode that has a name but no spirit. Scanning it offers the spirits that the name suggests. */
+export interface NamedBarcode {
+  barcode: string;
+  name: string;
+  bottleMl: number | null;
+}

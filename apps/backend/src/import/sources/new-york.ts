@@ -11,7 +11,8 @@ const HEADINGS = {
 };
 const LIQUOR_LICENCE = "652";
 
-const PROOF = /(?<![\d.])(\d{2,3}(?:[.,]\d*)?) ?(?:PF|PRF|PROOF|P\b)\.?/i;
+const PROOF =
+  /(?<![\d.])(\d{2,3}(?:[.,]\d*)?) ?(?:PF|PRF|PROOF|P\b|(?<=1[0-4]\d\.\d) )\.?/i;
 
 export function readNewYork(file: Uint8Array): ListRow[] {
   return readCsv(file, HEADINGS).map(readLabel);

@@ -1,15 +1,14 @@
 import { toStoredBarcode } from "@copita/common/barcode";
 import { foldText } from "@copita/common/fold";
+import type { NamedBarcode, Readers } from "./list-row";
 import { readBottleMl } from "./measures";
 import { readCsv } from "./table";
 
 export const OPEN_FOOD_FACTS_FOLDER = "open-food-facts";
 
-export interface OpenFoodFactsProduct {
-  barcode: string;
-  name: string;
-  bottleMl: number | null;
-}
+export const OPEN_FOOD_FACTS_READERS: Readers<NamedBarcode> = {
+  ".csv": readOpenFoodFacts,
+};
 
 const HEADINGS = {
   barcode: ["code"],
@@ -18,7 +17,7 @@ const HEADINGS = {
   quantity: ["quantity"],
 };
 
-export function readOpenFoodFacts(file: Uint8Array): OpenFoodFactsProduct[] {
+function readOpenFoodFacts(file: Uint8Array): NamedBarcode[] {
   return readCsv(file, HEADINGS).flatMap((cell) => {
     const barcode = toStoredBarcode(cell("barcode"));
     const name = withBrand(cell("name"), cell("brands"));

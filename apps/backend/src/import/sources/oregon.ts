@@ -15,10 +15,17 @@ const HEADINGS = {
 const CRAMPED_LENGTH = 30;
 /** Oregon files each tequila as gold or white, after its name. */
 const TEQUILA_CLASS =
-  /(ANEJO|REPOSADO|SILVER|BLANCO|PLATA)( TEQ\w*\.?)? (GOLD|WHITE)$/;
+  /(ANEJO|REPOSADO|SILVER|BLANCO|PLATA)( TEQ\w*\.?)? (GOLD|WHITE)( TEQUILA)?$/;
 
 export function readOregon(file: Uint8Array): ListRow[] {
-  return readCsv(file, HEADINGS).map((cell) => ({
+  // The full export repeats every item for each month.
+  const items = new Map(
+    readCsv(file, HEADINGS).map((cell) => [
+      `${cell("code")} ${cell("name")}`,
+      cell,
+    ]),
+  );
+  return [...items.values()].map((cell) => ({
     code: cell("code"),
     name: cell("name").replace(TEQUILA_CLASS, "$1"),
     isCramped: cell("name").length >= CRAMPED_LENGTH,

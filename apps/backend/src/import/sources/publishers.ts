@@ -19,6 +19,11 @@ export const PUBLISHERS = [
 ] as const;
 export type Publisher = (typeof PUBLISHERS)[number];
 
+/** These two often list a bottle twice, or give its ABV where the proof should be. */
+export function isCareless(publisher: string): boolean {
+  return publisher === "iowa" || publisher === "new-york";
+}
+
 export const READERS: Record<Publisher, Readers<ListRow>> = {
   michigan: { ".txt": readMichiganBook, ".xlsx": readMichiganSheet },
   vinmonopolet: { ".csv": readVinmonopolet },

@@ -19,7 +19,7 @@ const HEADINGS = {
 export function readSystembolaget(file: Uint8Array): ListRow[] {
   return readCsv(file, HEADINGS).map((cell) => ({
     code: cell("code"),
-    name: `${cell("name")} ${cell("expression")}`.trim(),
+    name: `${cell("name").replace(/^AB /, "")} ${cell("expression")}`.trim(),
     category: cell("category") || cell("group"),
     abvPct: readNumber(cell("abv")),
     vintage: readNumber(cell("vintage")),

@@ -46,7 +46,10 @@ export function readTable<Column extends string>(
       throw new Error(
         `Row ${rowIndex + 1} has ${row.length} cells where ${width} are expected`,
       );
-    return (column: Column) => row[positions.get(column) ?? -1]?.trim() ?? "";
+    return (column: Column) =>
+      row[positions.get(column) ?? -1]
+        ?.replace(/[\s\p{Control}]+/gu, " ")
+        .trim() ?? "";
   });
 }
 

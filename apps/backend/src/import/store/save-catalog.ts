@@ -1,7 +1,5 @@
-import { sql } from "kysely";
 import type { Trx } from "@/schema/tables";
 import type { CatalogEntry } from "../reconcile/build-catalog";
-import type { OpenFoodFactsProduct } from "../sources/open-food-facts";
 import { assignIds, type IdentifiedEntry } from "./assign-ids";
 import { inBatches } from "./batches";
 import type { StoredCatalog } from "./stored-catalog";
@@ -38,18 +36,6 @@ export async function saveCatalog(
     if (spirit && (await updateSpirit(trx, spirit, description))) updated++;
   }
   return { added: fresh.length, updated };
-}
-
-export async function saveOpenFoodFacts(
-  trx: Trx,
-  products: OpenFoodFactsProduct[],
-): Promise<void> {
-  await sql`
-    INSERT INTO "openFoodFacts"
-    SELECT * FROM json_populate_recordset(NULL::"openFoodFacts", ${JSON.stringify(products)})
-    ON CONFLICT (barcode) DO UPDATE SET name = excluded.name, "bottleMl" = excluded."bottleMl"
-    WHERE "openFoodFacts" IS DISTINCT FROM excluded
-  `.execute(trx);
 }
 
 function linkListings(

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import type { Trx } from "@/schema/tables";
+import type { NamedBarcode } from "../sources/list-row";
 import type { StoredBarcode } from "./stored-catalog";
 
 /** A merged spirit's barcodes go to its survivor. A spirit whose barcodes a moderator has edited gets none. */
@@ -36,5 +37,20 @@ export async function removeMovedBarcodes(
       AND spirits.id = barcodes."spiritId"
       AND "importedSpirits"."spiritId" = spirits.id
       AND 'barcodes' <> ALL (spirits."editedFields")
+  `.execute(trx);
+}
+
+export async function saveNamedBarcodes(
+  trx: Trx,
+  table: "looseBarcodes" | "openFoodFacts",
+  barcodes: NamedBarcode[],
+): Promise<void> {
+  await sql`
+    INSERT INTO ${sql.table(table)} AS saved
+    SELECT DISTINCT ON (barcode) *
+    FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(barcodes)})
+    ORDER BY barcode, name
+    ON CONFLICT (barcode) DO UPDATE SET name = excluded.name, "bottleMl" = excluded."bottleMl"
+    WHERE saved IS DISTINCT FROM excluded
   `.execute(trx);
 }

@@ -3,26 +3,52 @@ import { list } from "./list";
 /** Never tell two bottles apart. The kinds among them are compared as kinds instead. */
 export const FILLER_WORDS = list(`
   the, and, of, a, by, de, di, du, no, in, with, brand, co, company, distillery, distilleries
-  distilling, dist, label, spirits, spirit, year, years, bottle, straight, kentucky, finish, finished, edition
+  distilling, dist, label, us1, flavor, flavour, bottling, spirits, spirit, year, years, bottle, straight, kentucky, finish, finished, edition
   whisky, whiskey, scotch, bourbon, vodka, gin, rum, ron, rhum, tequila, mezcal, cognac, brandy
   armagnac, bas-armagnac, calvados, liqueur, liquor, licor, liquore, likör, cordial, schnapps
 `);
 
-/** Often left off a name. They tell bottles apart only when one list carries both. */
-export const OPTIONAL_WORDS = list(`
-  original, classic, premium, ultra premium, super premium, deluxe, fine, finest, pure, authentic, genuine, organic
-  natural, handmade, handcrafted, craft, artisan, artesanal, traditional, old, aged, series
-  collection, limited, limited edition, limited release, release, small batch, triple distilled
-  distilled, distillers, twist, infusions, infusion, infused, style, matured, cask, casks, wood
-  single malt, blended malt, single grain, single pot still, malt, blend, blended, sour mash
-  london dry, london, dry, joven, agave, blue agave, moonshine, grappa, pisco, cachaça, soju, shochu
-  aquavit, akvavit, absinthe, amaro, aperitivo, eau de vie, agricole, grande champagne, fine champagne
-  american, canadian, irish, japanese, french, italian, swedish, polish, russian, mexican, indian
-  caribbean, jamaican, puerto rican, tennessee, texas, highland, speyside, islay, lowland, campbeltown
-  special release, special edition, shine, estate, farm, farms, family, brothers, sons, house
-  herb, herbal, holland, dutch, german, spanish, greek, france, italy, mexico, ireland, canada
-  scottish, england, grain, luxury, smooth, quality, imported, selection, decanter, ceramic, holiday
+const WHISKY_STYLES = list(
+  "single malt, blended malt, single grain, single pot still, blended",
+);
+const SCOTCH_REGIONS = list("highland, speyside, islay, lowland, campbeltown");
+const NATIONALITIES = list(`
+  american, canadian, irish, japanese, indian, french, italian, spanish, greek, german, dutch
+  swedish, polish, russian, mexican, jamaican, puerto rican, english, scottish
 `);
+
+/** A name may leave any of these out, but a bottle is only one from each list. */
+export const ALTERNATIVE_WORDS = [WHISKY_STYLES, SCOTCH_REGIONS, NATIONALITIES];
+
+/** Only describe or praise a bottle. Even one list may print them for one size and not another. */
+export const DESCRIPTIVE_WORDS = [
+  ...NATIONALITIES,
+  ...list(`
+    original, deluxe, luxury, authentic, genuine, handmade, handcrafted, craft, artisan, artisanal
+    quality, triple distilled, distilled, series, collection, twist, infusion, infused, style
+    ceramic, shine, moonshine, grappa, pisco, cachaça, soju, shochu, baijiu, aquavit, akvavit
+    absinthe, eau de vie, agricole, london dry, blue agave, unblended
+  `),
+];
+
+/** Often left off a name. They tell bottles apart only when one list carries both. */
+export const OPTIONAL_WORDS = [
+  ...DESCRIPTIVE_WORDS,
+  ...WHISKY_STYLES,
+  ...SCOTCH_REGIONS,
+  ...list(`
+    classic, premium, ultra premium, super premium, fine, finest, pure, organic, natural, smooth
+    artesanal, traditional, old, aged, matured, cask, wood, small batch, malt, blend, grain
+    selection, limited, limited edition, limited release, release, special release, special edition
+    holiday, decanter, sour mash, london, dry, joven, agave, herb, herbal, amaro, aperitivo, aperitif
+    barbados, canada, caribbean, england, france, holland, iceland, india, ireland, italy, japan
+    mexico, scotland, uk, wales, colorado, iowa, new york, tennessee, texas, virginia
+    distillers, farm, family, brothers, sons, house
+  `),
+];
+
+/** Say no more than an age beside them does, as in "Añejo 12 Year Old". */
+export const WORDS_FOR_AGED = list("añejo, reserve, grand, special, solera");
 
 /** Like a flavour, one of these always makes another bottle. */
 export const VARIETY_WORDS = list(`
@@ -33,7 +59,7 @@ export const VARIETY_WORDS = list(`
 /** Make another bottle, unless a barcode or a rare strength shows otherwise. */
 export const EXPRESSION_WORDS = list(`
   single barrel, cask strength, full proof, high proof, bottled in bond, overproof
-  navy strength, navy, reserve, select, special, private, rare, vintage, batch, double, triple
+  navy strength, navy, single, reserve, select, special, private, rare, vintage, batch, double, triple
   toasted, oak, barrel, peated, smoked, smoky, kosher, anniversary, rye, high rye, extra, ultra
   sherry, port, madeira, wine, px, oloroso, sauternes, mizunara, amburana, rum, cognac, calvados
   grand, platinum, imperial, master, founder, cigar, winter, summer, christmas, pechuga, light
@@ -50,14 +76,17 @@ export const SYNONYMS: Record<string, string> = {
   blanco: "silver, plata",
   "bottled in bond": "bonded",
   "cask strength": "barrel strength, barrel proof",
+  gold: "oro",
   oak: "oaked",
   reserve: "reserva, riserva",
   special: "especial",
   spiced: "spice",
   grand: "gran, grande",
   cacao: "cocoa",
+  cream: "crème",
   px: "pedro ximenez",
   st: "saint",
+
   vs: "very special",
   xo: "extra old",
   original: "originale",

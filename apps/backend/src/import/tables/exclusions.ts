@@ -1,13 +1,16 @@
 import { list } from "./list";
 
 export const PACK_WORDS = list(`
-  pack, packs, pk, pks, pak, tripack, multipack, copack, vap, gift, giftset, giftpack, set, kit
+  pack, packs, pk, pks, pak, dualpack, tripack, multipack, copack, vap, gift, giftset, giftpack, set, kit
   combo, sampler, variety, assorted, asst, assortment, bucket, calendar, advent, bundle, display
   shipper, glasses, gls, tumbler, shaker, mug, mugs, jigger, ornament, party box, party bag
   mixed case, candy cane tube, tasting collection, trial, carrier, dispenser, counter unit, bowl
   presentförpackning, presentask, provlåda, miniatyrer, kalender, gavepakke, gaveeske, med glass
   family of brands, cooler, tubes, trio, flight
   pourer, with flask, with shot, with cup, with tin
+  mold, molds, towel, coasters, juicer, coupe, marg mix, traypack, piglets, spout, 50mls
+  bag, keg, stocking, wreath, ornaments, candy canes, disp, displ, party yard, window box, shot ski
+  flavorites, 12 days, tasting experience, monsters of smoke
 `);
 
 export const PRIVATE_BARREL_WORDS = list(`
@@ -15,12 +18,13 @@ export const PRIVATE_BARREL_WORDS = list(`
   personal barrel, private pick, barrel program, private selection barrel, private single barrel
   single barrel private, single barrel personal, personal collection, personal selection
   hand selected, handpicked, hand picked, by the barrel, bcls, bcl, bcldb, olcc, hy vee, hyvee
-  personal, bc liquor, barrel buy, barrel purchase, barrel selection program, ingredient
+  personal, personalized, bc liquor, barrel buy, barrel purchase, barrel selection program, ingredient
+  barrel select program, sazerac barrel select, longhorn steakhouse, top golf,  meijer
 `);
 
 /** Enough to show that a bottle holds a mixed drink, whatever its strength. */
 export const MIXED_DRINK_WORDS = list(`
-  rtd, rts, ready to drink, ready to serve, cans, seltzer, buzzballz, boxtails, jello
+  rtd, rtp, rts, cocktail whiskey, t & m, ready to drink, ready to serve, cans, seltzer, buzzballz, boxtails, jello
   on the rocks, & soda, & tonic, & cola
 `);
 
@@ -43,6 +47,6 @@ export const PACK_SHELVES = list("gift packs, sprit av flera typer");
 
 /** How a label registration says that it covers a maker's whole range. */
 export const RANGE_WORDS = list(`
-  specialties, specialities, cordials, liqueurs, brandies, whiskies
+  specialties, specialities, specialites, liquers, cordials, liqueurs, brandies, whiskies
   vodkas, rums, gins, flavors, products, cocktails
 `);

@@ -31,7 +31,7 @@ export const KIND_WORDS: KindWords = [
   [{ type: "other", style: "shochu" }, "shochu, awamori"],
   [{ type: "other", style: "soju" }, "soju"],
   [{ type: "other", style: "cachaça" }, "cachaça"],
-  [{ type: "vodka" }, "vodka, wodka"],
+  [{ type: "vodka" }, "vodka"],
   [{ type: "gin" }, "gin, london dry, old tom"],
   [{ type: "rum" }, "rum, rhum, ron, clairin"],
   [{ type: "other", style: "agave spirit" }, "sotol, raicilla, bacanora"],

@@ -10,12 +10,12 @@ export const TERMS = list(`
   Eau de Vie, Triple Sec, Triple Distilled, Irish Cream, Passion Fruit, Peanut Butter
   Root Beer, Cold Brew, Blue Agave, Grain Alcohol, Neutral Grain, New York, Puerto Rican
   Ultra Premium, Super Premium, Special Release, Special Edition, Pedro Ximénez
-  Very Special, Extra Old
+  Very Special, Extra Old, Kentucky Spirit
 `);
 
 /** Words that plain title case gets wrong. */
 export const SPELLINGS = list(`
-  VS, VSOP, XO, XXO, VO, VSP, VVS, VVSOP, VEP, PX, XR, XS, OFC, OFTD, IPA, STR, DOC, AOC, DOM
+  VS, VSOP, XO, XXO, VO, VSP, VVS, VVSOP, VEP, PX, XR, XS, OFC, OFTD, IPA, STR, AOC
   USA, UK, NYC, BC, TX, PDX, NW, NFL, NBA, NHL, MLB, PGA, UFC, FIFA, USS, BBQ, DIY, LMDW, BCL
   II, III, IV, VI, VII, VIII, IX, XI, XII, XIII, XIV, XV, XVI, XVII, XVIII, XIX, XX, XXI, XXV, XXX
   St., Dr., Mr., Mrs., Mt., Jr., Co., Vol.

@@ -26,7 +26,7 @@ export const SCOTCH_DESCRIPTIONS = list("single malt, scotch, whisky, whiskey");
 /** These add nothing straight after a brand. */
 export const BRAND_SUFFIXES = list("distillery, spirit, spirits, co");
 
-/** A name that ends on one of these was cut short, or is describing its bottle. */
+/** A name that ends on one of these was cut short. */
 export const LOOSE_ENDS = list(
-  "and, by, de, del, di, du, for, from, in, no, of, the, with, w, round, square",
+  "and, by, de, del, di, du, for, from, in, no, of, the, with, w",
 );

@@ -30,8 +30,10 @@ export const AGAVE: BrandGroup[] = [
     country: "MX",
     kind: { type: "tequila" },
     houses: `
-      Adictivo, AsomBroso, Casamigos, Chamucos, Chinaco, Clase Azul, Corralejo
-      Dulce Vida, Lobos 1707, Padre Azul, Siempre, Tanteo
+      Adictivo, AsomBroso, Calirosa, Casamigos, Cazcabel, Chamucos, Chinaco
+      Cierto, Clase Azul, Corralejo, Don Abraham, Don Nacho, Dulce Vida
+      El Cristiano, Flecha Azul, Fuenteseca, Lobos 1707, Padre Azul
+      Siembra Azul, Siembra Valles, Siempre, Solento, Tanteo
     `,
   },
   {

@@ -24,10 +24,11 @@ export const BRANDY: BrandGroup[] = [
     region: "Gascony",
     kind: { type: "other", style: "armagnac" },
     houses: `
-      Castarède, Château de Laubade, Château de Pellehaut, Château de Ravignan
-      Darroze, Dartigalongue, De Montal, Delord, Domaine Boingnères
-      Domaine d'Espérance, Janneau, Jean Cavé, Larressingle, Marcel Trépout
-      Marie Duffau, Tariquet
+      Baron Gaston Legrand, Castarède, Château de Laubade, Château de Pellehaut
+      Château de Ravignan, Darroze, Dartigalongue, De Montal, Delord
+      Domaine Boingnères, Domaine d'Espérance, Eric Artiguelongue, Janneau
+      Jean Cavé, Larressingle, Marcel Trépout, Marie Duffau
+      Marquis de Montesquiou, Tariquet
     `,
   },
   {
@@ -35,8 +36,9 @@ export const BRANDY: BrandGroup[] = [
     region: "Normandy",
     kind: { type: "other", style: "calvados" },
     houses: `
-      Adrien Camut, Boulard, Busnel, Christian Drouin, Château du Breuil, Dupont
-      Lecompte, Lelouvier, Lemorton, Père Magloire, Roger Groult
+      Adrien Camut, Berneroy, Boulard, Busnel, Christian Drouin
+      Château du Breuil, Dupont, Lecompte, Lelouvier, Lemorton, Michel Huard
+      Pierre Huet, Père Magloire, Roger Groult
     `,
   },
   { country: "FR", houses: "F. Meyer, Jacoulot, Massenez, St-Rémy, Trimbach" },

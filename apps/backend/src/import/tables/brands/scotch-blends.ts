@@ -55,9 +55,14 @@ export const SCOTCH_BLENDS: BrandGroup[] = [
       Wemyss Malts
     `,
     madeBy: {
+      "Creative Whisky Company": "Exclusive Malts",
       "Douglas Laing": "Old Particular",
-      "Hunter Laing": "Hepburn's Choice, Old Malt Cask",
+      "Gordon & MacPhail": "Spirit of Scotland",
+      "Hunter Laing": `
+        First Editions, Hepburn's Choice, Old Malt Cask, The Sovereign
+      `,
       "Ian Macleod Distillers": "Chieftain's",
+      Lombard: "Jewels of Scotland",
       "Morrison Scotch Whisky Distillers": "Càrn Mòr",
       "The Vintage Malt Whisky Company": "Cooper's Choice",
     },
@@ -65,8 +70,8 @@ export const SCOTCH_BLENDS: BrandGroup[] = [
   },
   {
     houses: `
-      Berry Bros. & Rudd, Cadenhead's, The Last Drop, Samaroli, Sansibar
-      Single Cask Nation, Svenska Eldvatten
+      Berry Bros. & Rudd, Cadenhead's, The Last Drop, Michel Couvreur
+      Navazos Palazzi, Samaroli, Sansibar, Single Cask Nation, Svenska Eldvatten
     `,
     madeBy: { "The Scotch Malt Whisky Society": "SMWS" },
   },

@@ -24,8 +24,11 @@ export const UNITED_STATES: BrandGroup[] = [
   {
     country: "US",
     region: "Iowa",
-    houses: "Cedar Ridge, Century Farms, Revelton, Templeton",
+    houses: `
+      Cedar Ridge, Century Farms, Iowa Legendary Rye, Revelton, Templeton
+    `,
     madeBy: {
+      "Cedar Ridge": "The QuintEssential",
       "Lonely Oak Distillery": "Steeple Ridge",
       "Mississippi River Distilling": "Cody Road, Iowish",
     },
@@ -45,9 +48,10 @@ export const UNITED_STATES: BrandGroup[] = [
     region: "New York",
     houses: `
       Black Button, Black Dirt, Breuckelen, Coppersea, Finger Lakes, Five & 20
-      Hillrock, Honeoye Falls, Kings County, Krooked Tusker, Lockhouse
-      Myer Farm, Neversink, Stoutridge, Taconic, Tommyrotter, Tuthilltown
-      Van Brunt Stillhouse, Widow Jane
+      Gristmill, Hillrock, Honeoye Falls, Hudson Valley Distillers, Interboro
+      Kings County, Krooked Tusker, Lockhouse, Myer Farm, Neversink
+      Old Home Distillers, Stoutridge, Taconic, Tommyrotter, Tuthilltown
+      Van Brunt Stillhouse, Widow Jane, Yankee Distillers
     `,
     madeBy: { "Finger Lakes": "McKenzie" },
   },
@@ -55,11 +59,11 @@ export const UNITED_STATES: BrandGroup[] = [
     country: "US",
     region: "Oregon",
     houses: `
-      4 Spirits, Aimsir, Big Bottom, Branch Point, Bull Run, Cannon Beach
-      Clear Creek, Eastside, Ewing Young, Freeland, Glacier 45, Immortal Spirits
-      Marcotte, New Deal, Oregon Spirit, Ransom, Rogue, Rolling River
-      Stillwagon, Stone Barn, Swallowtail, Thinking Tree, Vinn, Vivacity
-      Westward, Wild Roots
+      4 Spirits, Aimsir, Big Bottom, Branch Point, Brixeur, Bull Run
+      Cannon Beach, Clear Creek, Eastside, Ewing Young, Freeland, Glacier 45
+      Immortal Spirits, Killdeer, Marcotte, New Deal, Oregon Spirit, Ransom
+      Rogue, Rolling River, Spiritopia, Stillwagon, Stone Barn, Swallowtail
+      Thinking Tree, Vinn, Vivacity, Wanderback, Westward, Wild Roots
     `,
     madeBy: {
       Bendistillery: "Crater Lake",
@@ -84,14 +88,16 @@ export const UNITED_STATES: BrandGroup[] = [
   {
     country: "US",
     houses: `
-      13th Colony, Barrell, Berkshire Mountain, Cardinal Spirits, Catoctin Creek
-      Clyde May's, Copper & Kings, Copper Fox, Dad's Hat, Dampfwerk
-      Dancing Goat, Dark Arts, Doc Swinson's, Driftless Glen, Faccia Brutto
-      Far North, FEW, Filibuster, Firefly, Frey Ranch, Hard Truth, Heaven's Door
-      High Bank, High West, Hotel Tango, J. Rieger & Co., J.F. Haden's, Koval
-      Kuleana, Kōloa, Letherbee, Lost Lantern, Mad River, Middle West, MurLarkey
-      Oak & Eden, Old Elk, Penelope, Rhine Hall, Rock Town, Sagamore
-      Smooth Ambler, Smugglers' Notch, Starlight, Tamworth, Tattersall, Ugly Dog
+      13th Colony, Barrell, Berkshire Mountain, Broken Barrel, Browne Family
+      Cardinal Spirits, Catoctin Creek, Clyde May's, Copper & Kings, Copper Fox
+      Dad's Hat, Dampfwerk, Dancing Goat, Dark Arts, Doc Swinson's
+      Driftless Glen, Faccia Brutto, Far North, FEW, Filibuster, Firefly
+      Fordham Lee, Frey Ranch, Hard Truth, Heaven's Door, High Bank, High West
+      Hotel Tango, J. Rieger & Co., J.F. Haden's, Jackson Morgan, Joseph Magnus
+      Koval, Kuleana, Kōloa, Larrikin, Letherbee, Litchfield, Lost Lantern
+      Mad River, Middle West, MurLarkey, Noble Cut, Oak & Eden, Old Elk
+      Penelope, Rhine Hall, Rock Town, Sagamore, Smooth Ambler, Smugglers' Notch
+      Standard Proof, Starlight, Tamworth, Tattersall, Three Chord, Ugly Dog
       Vikre, Virgil Kaine, Virginia Distillery Co., Watershed, Whiskey Del Bac
       WhistlePig, Wigle, Wyoming Whiskey, Yahara Bay
     `,
@@ -115,12 +121,13 @@ export const UNITED_STATES: BrandGroup[] = [
       Sazerac: `
         99, Fleischmann's, Paul Masson, Peychaud's, Southern Comfort, Taaka
       `,
+      "Sweet Amber Distilling": "Blackened",
       "Western Spirits": "Bird Dog",
     },
     others: `
-      Ballotin, Brother's Bond, Hochstadter's, Horse Soldier, Jeremiah Weed
-      Leroux, Llord's, Mr. Stacks, Puncher's Chance, Redemption, Skrewball
-      Thatcher's, Tincup, Tipp's, Uncle Val's
+      Ballotin, Bib & Tucker, Brother's Bond, Hochstadter's, Horse Soldier
+      Jeremiah Weed, Leroux, Llord's, Mr. Stacks, Puncher's Chance, Redemption
+      Skrewball, Thatcher's, Tincup, Tipp's, Uncle Val's
     `,
   },
   {

@@ -11,9 +11,11 @@ export const WORLD_WHISKY: BrandGroup[] = [
     madeBy: {
       "Boann Distillery": "The Whistler",
       Cooley: "Connemara, The Tyrconnell",
+      "Crolly Distillery": "Croithlí",
       "Echlinville Distillery": "Dunville's",
       "Irish Distillers": "Jameson, Method and Madness, Midleton, Powers",
       "Royal Oak Distillery": "The Busker",
+      "St. Patrick's Distillery": "St. Patrick's",
       "The Shed Distillery": "Drumshanbo",
       "Walsh Whiskey": "The Irishman, Writers' Tears",
       "William Grant & Sons": "Tullamore D.E.W.",
@@ -52,7 +54,7 @@ export const WORLD_WHISKY: BrandGroup[] = [
   {
     country: "JP",
     kind: { type: "whisky" },
-    houses: "Fukano, Kanosuke, Nikka, Ohishi, Suntory",
+    houses: "Fukano, Kanosuke, Karuizawa, Nikka, Ohishi, Suntory",
     madeBy: {
       "Eigashima Shuzo": "Akashi",
       "Hombo Shuzo": "Iwai, Komagatake, Mars",
