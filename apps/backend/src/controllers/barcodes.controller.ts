@@ -13,7 +13,7 @@ import {
   withActiveSpirits,
 } from "./spirits.controller";
 
-// Open Food Facts names are loose, so they never open a page unasked.
+// A loose name never opens a page unasked.
 const MAX_GUESS_CONFIDENCE = SURE_CONFIDENCE - 0.01;
 
 /** The stored forms of a number, likeliest first. Refuses one that is mistyped. */
@@ -66,14 +66,19 @@ export async function spiritsWithBarcode(
   }));
 }
 
-/** Candidates for a barcode that we lack, from the name that Open Food Facts gives it. */
-export async function guessFromOpenFoodFacts(
+/** Candidates for a barcode that we lack, from the name that an unclear list row or Open Food Facts gives it. */
+export async function guessFromLooseName(
   { db, matcher }: Services,
   readings: string[],
 ): Promise<Candidate[]> {
+  const columns = ["barcode", "name", "bottleMl"] as const;
+  const looseNames = db
+    .selectFrom("looseBarcodes")
+    .select(columns)
+    .unionAll(db.selectFrom("openFoodFacts").select(columns));
   const product = await db
-    .selectFrom("openFoodFacts")
-    .select(["name", "bottleMl"])
+    .selectFrom(looseNames.as("looseNames"))
+    .selectAll()
     .where("barcode", "in", readings)
     .executeTakeFirst();
   if (!product) return [];

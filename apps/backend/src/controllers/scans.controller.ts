@@ -14,7 +14,7 @@ import type { Db, Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { awardBadges } from "./badges.controller";
 import {
-  guessFromOpenFoodFacts,
+  guessFromLooseName,
   readBarcode,
   spiritsWithBarcode,
 } from "./barcodes.controller";
@@ -51,7 +51,7 @@ export async function scanBarcode(
     {
       candidates: isKnown
         ? carriers
-        : await guessFromOpenFoodFacts(services, readings),
+        : await guessFromLooseName(services, readings),
       unknownBarcode: isKnown ? null : readings[0],
       tooLittleText: false,
     },
