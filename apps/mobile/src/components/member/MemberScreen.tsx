@@ -9,6 +9,7 @@ import { FigureTiles } from "@/components/FigureTiles";
 import { PagedRows } from "@/components/PagedRows";
 import { ReportReviewButton } from "@/components/review/ReportReviewButton";
 import { ReviewOfSpirit } from "@/components/review/ReviewOfSpirit";
+import { MemberSafetyButtons } from "@/components/safety/MemberSafetyButtons";
 import { Screen } from "@/components/Screen";
 import { Loaded, MessageView } from "@/components/StatusViews";
 import { useMemberCardQuery } from "@/lib/api/member-card";
@@ -68,12 +69,15 @@ function Introduction({ member }: { member: MemberCard }): ReactElement {
       />
       {member.badges.length > 0 && <EarnedBadges badges={member.badges} />}
       {isSomeoneElse && (
-        <Button
-          kind="outlined"
-          icon="gift-outline"
-          label="Give a gift"
-          onPress={() => router.push(`/gift?toUserId=${member.id}`)}
-        />
+        <>
+          <Button
+            kind="outlined"
+            icon="gift-outline"
+            label="Give a gift"
+            onPress={() => router.push(`/gift?toUserId=${member.id}`)}
+          />
+          <MemberSafetyButtons member={member} />
+        </>
       )}
     </View>
   );

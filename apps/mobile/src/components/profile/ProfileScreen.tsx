@@ -11,6 +11,7 @@ import { MemberHeading } from "@/components/member/MemberHeading";
 import { MenuRow } from "@/components/MenuRow";
 import { Page } from "@/components/Page";
 import { TabScreen } from "@/components/Screen";
+import { useIsModerator } from "@/hooks/use-is-moderator";
 import { summariseAroma } from "@/lib/aroma-words";
 import { selectUser } from "@/store/account/slice";
 import { refreshUser } from "@/store/account/thunks";
@@ -65,6 +66,8 @@ function Totals({ user }: { user: User }): ReactElement {
 }
 
 function Menu({ user }: { user: User }): ReactElement {
+  const isModerator = useIsModerator();
+
   return (
     <CardFrame>
       <MenuRow
@@ -88,6 +91,13 @@ function Menu({ user }: { user: User }): ReactElement {
         label="My suggestions"
         onPress={() => router.push("/suggestions")}
       />
+      {isModerator && (
+        <MenuRow
+          icon="shield-check-outline"
+          label="Moderation"
+          onPress={() => router.push("/moderation")}
+        />
+      )}
     </CardFrame>
   );
 }

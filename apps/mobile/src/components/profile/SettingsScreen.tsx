@@ -39,6 +39,11 @@ export function SettingsScreen(): ReactElement | null {
             }
           />
           <CountNearbyRow />
+          <MenuRow
+            icon="account-cancel-outline"
+            label="Blocked members"
+            onPress={() => router.push("/blocked")}
+          />
         </CardFrame>
 
         <Heading>On this phone</Heading>

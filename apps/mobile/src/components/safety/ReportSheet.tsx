@@ -3,14 +3,7 @@ import type { ReactElement } from "react";
 import { ChoiceSheet } from "@/components/ChoiceSheet";
 import { useNotice } from "@/contexts/notices";
 import { useAttempt } from "@/hooks/use-attempt";
-
-const REASON_LABELS: Record<ReportReason, string> = {
-  spam: "Spam or advertising",
-  offensive: "Offensive words or pictures",
-  harassment: "Harassment",
-  irresponsible: "Under-age or harmful drinking",
-  other: "Something else",
-};
+import { REASON_LABELS } from "./reasons";
 
 const CHOICES = REPORT_REASONS.map((value) => ({
   value,

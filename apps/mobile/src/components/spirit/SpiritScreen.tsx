@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { OwnershipBanner } from "@/components/cellar/OwnershipBanner";
+import { FixEntryButton } from "@/components/moderation/FixEntryButton";
 import { Page } from "@/components/Page";
 import { ScanDoubt } from "@/components/scan/ScanDoubt";
 import { BackButton } from "@/components/Screen";
@@ -50,6 +51,7 @@ export function SpiritScreen(): ReactElement {
           </>
         )}
         <Loaded query={query}>{(page) => <Cards page={page} />}</Loaded>
+        {spirit && <FixEntryButton spirit={spirit} />}
       </Page>
     </View>
   );
