@@ -12,7 +12,6 @@ import {
   type RawBuilder,
   type SelectQueryBuilder,
   type SqlBool,
-  sql,
 } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Db, Tables } from "@/schema/tables";

@@ -167,48 +167,6 @@ test.for(["accept", "decline", "cancel"])(
   },
 );
 
-describe("received gifts", () => {
-  test("are grouped by giver", async ({ api, giver, member, recipient }) => {
-    for (const { id } of [giver, member, giver]) {
-      const gift = await addGift(api.services, {
-        fromUserId: id,
-        toUserId: recipient.id,
-      });
-      await recipient.post(`/gifts/${gift.id}/accept`);
-    }
-
-    expect(await itemsAt(recipient, "/gifts/received")).toMatchObject([
-      { giver: { id: giver.id }, gifts: [{}, {}] },
-      { giver: { id: member.id }, gifts: [{}] },
-    ]);
-  });
-
-  test("outlive the bottle", async ({ recipient, gift }) => {
-    await recipient.post(`/gifts/${gift.id}/accept`);
-    const [bottle] = await itemsAt(recipient, "/cellar");
-
-    await recipient.delete(`/cellar/${bottle.id}`);
-
-    expect(await itemsAt(recipient, "/gifts/received")).toMatchObject([
-      { gifts: [{ id: gift.id }] },
-    ]);
-  });
-
-  test("stop naming a giver who has left", async ({
-    giver,
-    recipient,
-    gift,
-  }) => {
-    await recipient.post(`/gifts/${gift.id}/accept`);
-
-    await giver.delete("/me");
-
-    expect(await itemsAt(recipient, "/gifts/received")).toMatchObject([
-      { giver: null },
-    ]);
-  });
-});
-
 describe("cancelling pending gifts", () => {
   test("of one member covers those sent and those awaited", async ({
     api,

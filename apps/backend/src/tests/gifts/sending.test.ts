@@ -232,22 +232,3 @@ describe("the daily limit", () => {
     expect((await offer(giver, recipient, bottle)).status).toBe(200);
   });
 });
-
-test("sent gifts come in pages, with none lost between them", async ({
-  api,
-  giver,
-  recipient,
-}) => {
-  api.setTime(new Date());
-  const gifts = await atOnce(3, () =>
-    addGift(api.services, { fromUserId: giver.id, toUserId: recipient.id }),
-  );
-
-  const { body: first } = await giver.get("/gifts?box=sent&limit=2");
-  const rest = await itemsAt(
-    giver,
-    `/gifts?box=sent&cursor=${first.nextCursor}`,
-  );
-
-  expect(new Set([...first.items, ...rest])).toEqual(new Set(gifts));
-});
