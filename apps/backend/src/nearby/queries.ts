@@ -5,6 +5,8 @@ import { type CellCrowd, MEMBERS_PER_MARKER } from "./markers";
 
 const SPIRITS_SHOWN = 20;
 
+const IS_IN_STRIP = sql`lat = strips.parallel AND lng BETWEEN strips.west AND strips.east`;
+
 export interface SpiritCrowd {
   spiritId: string;
   memberCount: number;
@@ -17,14 +19,10 @@ export async function rankSpirits(
   since: Date,
 ): Promise<SpiritCrowd[]> {
   const { rows } = await sql<SpiritCrowd>`
-    WITH pairs AS (
-      SELECT "spiritId", max("createdAt") AS latest
-      FROM ${within("sightings", area)}
+    WITH ranked AS (
+      SELECT "spiritId", count(DISTINCT "userId") AS "memberCount", max("createdAt") AS latest
+      FROM ${stripsOf(area)} JOIN sightings ON ${IS_IN_STRIP}
       WHERE "createdAt" > ${since}
-      GROUP BY "spiritId", "userId"
-    ), ranked AS (
-      SELECT "spiritId", count(*) AS "memberCount", max(latest) AS latest
-      FROM pairs
       GROUP BY "spiritId"
     )
     SELECT "spiritId", "memberCount"
@@ -41,13 +39,16 @@ export async function countMembersByCell(
   since: Date,
 ): Promise<CellCrowd[]> {
   const members = sql`array_agg(DISTINCT "userId")`;
+  // Strip by strip the index is in order already, which saves sorting the whole area.
   const { rows } = await sql<CellCrowd>`
-    SELECT lat, lng,
-      cardinality(${members}) AS "memberCount",
-      (${members})[:${sql.lit(MEMBERS_PER_MARKER - 1)}] AS "memberIds"
-    FROM ${within("sightings", area)}
-    WHERE "createdAt" > ${since}
-    GROUP BY lat, lng
+    SELECT cells.* FROM ${stripsOf(area)}, LATERAL (
+      SELECT lat, lng,
+        cardinality(${members}) AS "memberCount",
+        (${members})[:${sql.lit(MEMBERS_PER_MARKER - 1)}] AS "memberIds"
+      FROM sightings
+      WHERE ${IS_IN_STRIP} AND "createdAt" > ${since}
+      GROUP BY lat, lng
+    ) AS cells
   `.execute(db);
   return rows;
 }
@@ -55,21 +56,17 @@ export async function countMembersByCell(
 /** Moves whenever a sighting in the area does. The highest id would not: ids commit out of order. */
 export async function readRevision(db: Db, area: Strip[]): Promise<number> {
   const { rows } = await sql<{ revision: number | null }>`
-    SELECT sum(id) AS revision FROM ${within("sightingChanges", area)}
+    SELECT sum(id) AS revision FROM ${stripsOf(area)} JOIN "sightingChanges" ON ${IS_IN_STRIP}
   `.execute(db);
   return rows[0]?.revision ?? 0;
 }
 
-function within(
-  table: "sightings" | "sightingChanges",
-  area: Strip[],
-): RawBuilder<unknown> {
+function stripsOf(area: Strip[]): RawBuilder<unknown> {
   return sql`
     unnest(
       ${area.map(({ lat }) => lat)}::smallint[],
       ${area.map(({ west }) => west)}::smallint[],
       ${area.map(({ east }) => east)}::smallint[]
     ) AS strips (parallel, west, east)
-    JOIN ${sql.table(table)} ON lat = strips.parallel AND lng BETWEEN west AND east
   `;
 }
