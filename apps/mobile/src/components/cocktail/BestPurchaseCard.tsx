@@ -56,5 +56,5 @@ export function BestPurchaseCard({
 }
 
 const styles = StyleSheet.create({
-  wording: { flexGrow: 1, flexBasis: 200, gap: SPACE.xs },
+  wording: { flexGrow: 1, flexBasis: 240, gap: SPACE.xs },
 });

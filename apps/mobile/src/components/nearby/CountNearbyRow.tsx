@@ -10,6 +10,11 @@ import {
   stopCountingActivity,
 } from "@/store/nearby/thunks";
 
+const BEFORE_COUNTED =
+  "Adds your scans and reviews for 30 days, to about 1 km and unnamed.";
+const WHILE_COUNTED =
+  "Turning this off erases the positions of your scans and reviews.";
+
 export function CountNearbyRow(): ReactElement {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
@@ -29,7 +34,7 @@ export function CountNearbyRow(): ReactElement {
     <SwitchRow
       icon="map-marker-radius-outline"
       label="Count my activity nearby"
-      detail="Your scans and reviews count for 30 days, to about a kilometre and without your name. Turning this off erases those positions."
+      detail={isCounted ? WHILE_COUNTED : BEFORE_COUNTED}
       isOn={isCounted}
       onChange={(isOn) => attempt(() => change(isOn))}
     />

@@ -3,11 +3,13 @@ import type { Marker } from "@copita/validators/nearby";
 import type { Position } from "@copita/validators/position";
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/IconButton";
 import { useDevice } from "@/contexts/device";
 import { useNotice } from "@/contexts/notices";
 import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import { type MapFocus, type MapPin, ZOOM } from "@/lib/device/map";
 import { type Cluster, createClusterer } from "@/lib/nearby/clusters";
+import { SPACE } from "@/styles/layout";
 import { PinFace } from "./PinFace";
 
 interface NearbyMapProps {
@@ -23,8 +25,9 @@ export function NearbyMap({
   const { Map } = useDevice();
   const showNotice = useNotice();
   const isMotionReduced = useIsMotionReduced();
-  const [focus, setFocus] = useState<MapFocus>({ centre, zoom: ZOOM.opening });
-  const [view, setView] = useState(focus);
+  const opening: MapFocus = { centre, zoom: ZOOM.opening };
+  const [focus, setFocus] = useState(opening);
+  const [view, setView] = useState(opening);
   const [isAvailable, setIsAvailable] = useState(true);
   const hide = useCallback(() => setIsAvailable(false), []);
   const clustersIn = useMemo(() => createClusterer(markers), [markers]);
@@ -52,6 +55,14 @@ export function NearbyMap({
         onMoved={setView}
         onUnavailable={hide}
       />
+      <View style={styles.corner}>
+        <IconButton
+          isTonal
+          icon="image-filter-center-focus"
+          label="Centre the map"
+          onPress={() => setFocus({ ...opening })}
+        />
+      </View>
     </View>
   );
 }
@@ -63,4 +74,5 @@ function describe(cluster: Cluster): string {
 
 const styles = StyleSheet.create({
   frame: { height: 260, overflow: "hidden" },
+  corner: { position: "absolute", top: SPACE.sm, right: SPACE.sm },
 });

@@ -48,12 +48,17 @@ export function PopularNearby({
                 <Banner icon="cloud-off-outline" message="You're offline" />
               )}
               <NearbyMap centre={position} markers={markers} />
-              <View style={[layout.page, styles.tight]}>
-                <Heading>Popular around {cityName ?? "you"}</Heading>
-                <Caption>
-                  Scanned or reviewed within {NEARBY_RADIUS_KM} km in the last{" "}
-                  {NEARBY_DAYS} days
-                </Caption>
+              <View style={layout.page}>
+                <CardFrame>
+                  <CountNearbyRow />
+                </CardFrame>
+                <View>
+                  <Heading>Popular around {cityName ?? "you"}</Heading>
+                  <Caption>
+                    Scanned or reviewed within {NEARBY_RADIUS_KM} km in the last{" "}
+                    {NEARBY_DAYS} days
+                  </Caption>
+                </View>
               </View>
             </>
           }
@@ -63,13 +68,6 @@ export function PopularNearby({
               title="It's quiet here"
               message="Try another city, or let your own scans start the list."
             />
-          }
-          ListFooterComponent={
-            <View style={layout.page}>
-              <CardFrame>
-                <CountNearbyRow />
-              </CardFrame>
-            </View>
           }
         />
       )}

@@ -1,4 +1,5 @@
 import { INGREDIENTS } from "@copita/common/cocktails/ingredients";
+import { searchTextOf } from "@copita/common/cocktails/other-names";
 import { SHELVES } from "@copita/common/cocktails/shelves";
 import { countOf } from "@copita/common/wording";
 import { type ReactElement, useState } from "react";
@@ -15,7 +16,7 @@ import { useAppDispatch } from "@/store/hooks";
 import { BasicsCard } from "./BasicsCard";
 import { ShelfCard } from "./ShelfCard";
 
-const searchIngredients = createFuzzySearch(INGREDIENTS, (name) => name);
+const searchIngredients = createFuzzySearch(INGREDIENTS, searchTextOf);
 
 export function PantryScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -42,7 +43,7 @@ export function PantryScreen(): ReactElement {
           <MessageView
             icon="magnify"
             title="No recipe calls for that"
-            message="Try the kind instead of the brand, such as triple sec for Cointreau."
+            message="Try the kind instead of the brand, such as amaro for Averna."
           />
         )}
       </Page>

@@ -1,4 +1,5 @@
 import { missingFor } from "@copita/common/cocktails/can-make";
+import { searchTextOf } from "@copita/common/cocktails/other-names";
 import type { Cocktail } from "@copita/validators/cocktail";
 import { useMemo } from "react";
 import { createFuzzySearch } from "@/lib/fuzzy-search";
@@ -33,5 +34,7 @@ export function useCocktailList(tab: CocktailTab, text = ""): Cocktail[] {
 }
 
 function searchableText({ name, ingredients }: Cocktail): string {
-  return [name, ...ingredients.map((line) => line.name)].join(" ");
+  return [name, ...ingredients.map((line) => searchTextOf(line.name))].join(
+    " ",
+  );
 }

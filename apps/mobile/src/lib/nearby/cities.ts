@@ -45,9 +45,8 @@ const allTowns = weakMapMemoize((): Town[] => {
 
 /** Looking for typos in 23,000 names would stall typing, so the first letter has to be right. */
 const searchAmongInitial = weakMapMemoize((initial: string) =>
-  createFuzzySearch(
-    townsByInitial().get(initial) ?? [],
-    ({ name, country }) => `${name} ${countryName(country)}`,
+  createFuzzySearch(townsByInitial().get(initial) ?? [], ({ name, country }) =>
+    [...spellingsOf(name), countryName(country)].join(" "),
   ),
 );
 
@@ -77,8 +76,14 @@ export function largestCitiesIn(country: string): City[] {
 export function searchCities(text: string): City[] {
   const wanted = foldText(text.replace(/,.*/, ""));
   const found = searchAmongInitial(wanted.charAt(0))(wanted);
-  const exact = found.filter(({ name }) => foldText(name) === wanted);
+  const exact = found.filter(({ name }) => spellingsOf(name).includes(wanted));
   return [...new Set([...exact, ...found])].slice(0, CITIES_SHOWN).map(toCity);
+}
+
+/** The list writes "Malmoe", where a member types "Malmö" or "Malmo". */
+function spellingsOf(name: string): string[] {
+  const folded = foldText(name);
+  return [...new Set([folded, folded.replace(/([aou])e/g, "$1")])];
 }
 
 function toCity(town: Town): City {
