@@ -1,6 +1,10 @@
 import type { Db } from "@/schema/tables";
 import type { TextLine } from "./label-reading";
-import { buildCatalogIndex, type CatalogIndex } from "./matching/catalog-index";
+import {
+  buildCatalogIndex,
+  type CatalogIndex,
+  type IndexedSpirit,
+} from "./matching/catalog-index";
 import { mapInTurns } from "./matching/map-in-turns";
 import { matchLabel } from "./matching/match-label";
 import { matchName } from "./matching/match-name";
@@ -27,7 +31,7 @@ export function createCatalogMatcher(db: Db): CatalogMatcher {
       .select("revision")
       .executeTakeFirstOrThrow();
     if (latest?.revision !== revision)
-      latest = { revision, index: loadIndex(db) };
+      latest = { revision, index: activeSpirits(db).then(buildCatalogIndex) };
     try {
       return await latest.index;
     } catch (error) {
@@ -47,8 +51,9 @@ export function createCatalogMatcher(db: Db): CatalogMatcher {
   };
 }
 
-async function loadIndex(db: Db): Promise<CatalogIndex> {
-  const spirits = await db
+/** The best known first. */
+export function activeSpirits(db: Db): Promise<IndexedSpirit[]> {
+  return db
     .selectFrom("spirits")
     .select([
       "id",
@@ -65,5 +70,4 @@ async function loadIndex(db: Db): Promise<CatalogIndex> {
     .orderBy("popularity", "desc")
     .orderBy("searchText")
     .execute();
-  return buildCatalogIndex(spirits);
 }

@@ -1,8 +1,12 @@
 import { Image } from "paddleocr";
 import sharp from "sharp";
-import type { ReadLabel } from "./label-reading";
-import { loadOcrEngine } from "./reading/ocr-engine";
-import { loadBarcodeReader, readBarcode } from "./reading/read-barcode";
+import type { LabelReading, ReadLabel } from "./label-reading";
+import { loadOcrEngine, type OcrEngine } from "./reading/ocr-engine";
+import {
+  loadBarcodeReader,
+  readBarcode,
+  readBarcodeAlongDigits,
+} from "./reading/read-barcode";
 import { glanceAtText, lookCloserAtText } from "./reading/read-text";
 
 async function prepareToRead(): Promise<ReadLabel> {
@@ -11,16 +15,31 @@ async function prepareToRead(): Promise<ReadLabel> {
 
   return async ({ jpeg, glance }) => {
     const photo = await decode(jpeg);
-    if (glance) {
-      return {
-        ...glance,
-        lines: await lookCloserAtText(engine, photo, glance.lines),
-      };
-    }
-    return {
-      lines: await glanceAtText(engine, photo),
-      barcode: await readBarcode(photo),
-    };
+    return glance
+      ? lookCloser(engine, photo, glance)
+      : takeGlance(engine, photo);
+  };
+}
+
+async function takeGlance(
+  engine: OcrEngine,
+  photo: Image,
+): Promise<LabelReading> {
+  return {
+    lines: await glanceAtText(engine, photo),
+    barcode: await readBarcode(photo),
+  };
+}
+
+async function lookCloser(
+  engine: OcrEngine,
+  photo: Image,
+  glance: LabelReading,
+): Promise<LabelReading> {
+  const lines = await lookCloserAtText(engine, photo, glance.lines);
+  return {
+    lines,
+    barcode: glance.barcode ?? (await readBarcodeAlongDigits(photo, lines)),
   };
 }
 

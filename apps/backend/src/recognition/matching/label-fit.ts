@@ -1,20 +1,14 @@
 import { type Entry, hasWord } from "./catalog-index";
 import type { Clues } from "./label-clues";
 import { sum } from "./sum";
-import {
-  FILLER_WORDS,
-  OTHER_KINDS,
-  RIVAL_KINDS,
-  SPIRIT_KINDS,
-} from "./word-lists";
+import { OTHER_KINDS, RIVAL_KINDS, SPIRIT_KINDS } from "./word-lists";
 import { isOnAnyLabel } from "./words";
 
 /** A producer or a region is shared by a whole range, so it counts for less than the name. */
-const FACT_SHARE = 0.5;
+const FACT_SHARE = 0.75;
 
-/** A word of the name is usually printed and read, and the brand nearly always. */
+/** Only about one word of a name in twelve goes unprinted or unread, and this is that surprise. */
 const UNSEEN_WORD_COST = 2.5;
-const UNSEEN_BRAND_COST = 5.5;
 
 /** Labels often leave out "the" or "year old", or print them too small to read. */
 const UNSEEN_FILLER_COST = 0.3;
@@ -22,11 +16,11 @@ const UNSEEN_FILLER_COST = 0.3;
 /** A gin's label rules out the same brand's vodka. Not outright: a whisky can mention rum casks. */
 const WRONG_KIND_COST = 4;
 
-/** For a label that says "lager" or "juice", and names no spirit. */
-const NOT_A_SPIRIT_COST = 6;
+/** For a label that says "lager" or "juice", and names no spirit. It outweighs any one word. */
+const NOT_A_SPIRIT_COST = 12;
 
 /** Only a word that was read this surely may count against a spirit. */
-export const PLAINLY_PRINTED = 0.85;
+export const PLAINLY_PRINTED = 0.8;
 
 export interface LabelFit {
   entry: Entry;
@@ -41,7 +35,9 @@ export function fitEntries(entries: Entry[], clues: Clues): LabelFit[] {
   return entries.map((entry) => ({
     entry,
     support: supportFor(entry, clues),
-    doubt: unseenCost(entry, clues) + clashOf(entry),
+    doubt:
+      sum(entry.nameWords.map((word) => unseenCost(word, clues))) +
+      clashOf(entry),
   }));
 }
 
@@ -52,18 +48,11 @@ function supportFor({ nameWords, factWords }: Entry, clues: Clues): number {
   );
 }
 
-const UNSEEN_POWER = 2;
-function unseenCost({ nameWords }: Entry, clues: Clues): number {
-  const brand = nameWords.find((word) => !FILLER_WORDS.has(word));
-  const costOf = (word: string): number => {
-    if (word === brand) return UNSEEN_BRAND_COST;
-    return isOnAnyLabel(word) ? UNSEEN_FILLER_COST : UNSEEN_WORD_COST;
-  };
-  return sum(
-    nameWords.map(
-      (word) =>
-        costOf(word) * (1 - (clues.get(word)?.certainty ?? 0)) ** UNSEEN_POWER,
-    ),
+/** Squared, so that a word which was half read is mostly forgiven. */
+function unseenCost(word: string, clues: Clues): number {
+  const unseen = 1 - (clues.get(word)?.certainty ?? 0);
+  return (
+    unseen ** 2 * (isOnAnyLabel(word) ? UNSEEN_FILLER_COST : UNSEEN_WORD_COST)
   );
 }
 

@@ -3,7 +3,7 @@ import type { SpiritMatch } from "../catalog-matcher";
 import type { TextLine } from "../label-reading";
 import {
   type CatalogIndex,
-  entriesNamedAny,
+  entriesWithAny,
   type Entry,
   hasWord,
 } from "./catalog-index";
@@ -18,11 +18,11 @@ const MAX_ENTRIES_COMPARED = 400;
 /** People mostly scan well-known bottles. Being one is worth about one rare word. */
 const FAME_WORTH = 6;
 
-/** The score of "none of these". Stray words reach less, and a brand alone reaches more. */
-const NO_MATCH_SCORE = 6;
+/** Stray words gather less support than this, and a brand alone gathers more. */
+const MIN_MATCH_STRENGTH = 7.5;
 
-/** Fame may settle a close call, but only this share of it counts towards being a match at all. */
-const FAME_SHARE_OF_A_MATCH = 0.5;
+/** Fame and doubt choose within a range. Only this share of them decides if there is a match at all. */
+const RANKING_SHARE = 0.5;
 
 /** How far a bottle that fits perfectly leads a sibling that the catalog lacks, and the extra for fame. */
 const LEAD_OVER_UNLISTED = 5;
@@ -58,7 +58,7 @@ export function matchLabel(
     Math.exp((score - scoreOf(best)) / SCORE_PER_ODDS);
   const allOdds = sum(scores.map(oddsOf));
   return ranked.map((fit) => ({
-    spiritId: fit.entry.spirit.id,
+    spiritId: fit.entry.id,
     confidence: oddsOf(scoreOf(fit)) / allOdds,
   }));
 }
@@ -67,18 +67,20 @@ function likelyEntries(index: CatalogIndex, clues: Clues): Entry[] {
   const strongestFirst = [...clues]
     .sort(([, a], [, b]) => b.weight - a.weight)
     .map(([word]) => word);
-  return entriesNamedAny(index, strongestFirst, MAX_ENTRIES_COMPARED);
+  return entriesWithAny(index, strongestFirst, MAX_ENTRIES_COMPARED);
 }
 
 function scoreOf({ entry, support, doubt }: LabelFit): number {
   return support - doubt + FAME_WORTH * entry.fame;
 }
 
-function noMatchScore({ entry }: LabelFit): number {
-  return NO_MATCH_SCORE + (1 - FAME_SHARE_OF_A_MATCH) * FAME_WORTH * entry.fame;
+/** The score of "none of these", which the best fit must beat. */
+function noMatchScore(best: LabelFit): number {
+  const strength =
+    best.support + RANKING_SHARE * (scoreOf(best) - best.support);
+  return scoreOf(best) + MIN_MATCH_STRENGTH - strength;
 }
 
-const UNEX_SHARE = 1;
 /** An unlisted sibling would have none of the best fit's faults, and could explain one more word. */
 function unlistedSiblingScore(
   index: CatalogIndex,
@@ -89,7 +91,7 @@ function unlistedSiblingScore(
   return (
     scoreOf(best) +
     best.doubt +
-    UNEX_SHARE * largestUnexplained(index, best.entry, clues) -
+    largestUnexplained(index, best.entry, clues) -
     lead
   );
 }
@@ -103,7 +105,7 @@ function largestUnexplained(
     !hasWord(entry, word) &&
     !isOnAnyLabel(word) &&
     !FOUNDING_YEAR.test(word) &&
-    index.entriesNamed(word).length > 0;
+    index.entriesWith(word).length > 0;
   const weights = [...clues]
     .filter(
       ([word, { certainty }]) =>

@@ -1,114 +1,131 @@
 import { MAX_CANDIDATES } from "@copita/common/candidates";
-import { foldText } from "@copita/common/fold";
 import type { SpiritMatch } from "../catalog-matcher";
-import {
-  type CatalogIndex,
-  type Entry,
-  entriesNamedAny,
-} from "./catalog-index";
+import { type CatalogIndex, entriesWithAny, type Entry } from "./catalog-index";
 import { sum } from "./sum";
-import { type TypedWord, typedWordsOf } from "./typed-words";
-import { FILLER_WORDS, SPIRIT_KINDS } from "./word-lists";
+import { LOOSE_FIT, type TypedWord, typedWordsOf } from "./typed-words";
+import { FILLER_WORDS } from "./word-lists";
+import { isNumber, withoutMeasures } from "./words";
 
-const MAX_ENTRIES_COMPARED = 300;
-const INITIALS_FIT = 0.75;
-const FACT_FIT = 0.9;
-const MIN_FIT = 0.5;
-const UNTYPED_WORD_COST = 0.06;
-const NAME_POPULARITY_WORTH = 0.3;
-const SURE = 0.9;
-const UNSURE = 0.75;
+/** More than any name has. It bounds the work that a pasted paragraph can cause. */
+const MAX_TYPED_CHARACTERS = 200;
 
-interface Comparison {
+/** Entries are found by the rarest words typed, the best known first. One word may be initials or a stray. */
+const WORDS_LOOKED_UP = 2;
+const MAX_ENTRIES_PER_WORD = 100;
+
+/** Low enough that a brand with an unknown age or year still offers its range. */
+const MIN_NAME_FIT = 0.4;
+
+/** People shorten names, so a word left out costs little beside the fit of those typed. */
+const UNTYPED_WORD_COST = 0.03;
+
+/** A shortened name means the well-known bottle, even if a lesser one is a few words shorter. */
+const NAME_FAME_WORTH = 0.2;
+
+/** Either side of the confidence at which nobody is asked. */
+const SAME_WORDS_CONFIDENCE = 0.9;
+const MAX_GUESS_CONFIDENCE = 0.75;
+
+interface NameFit {
   entry: Entry;
+  /** How much of what was typed the entry has, from 0 to 1. */
   fit: number;
   untypedWords: number;
-  score: number;
 }
 
-export function matchName(index: CatalogIndex, name: string): SpiritMatch[] {
-  const typed = typedWordsOf(index, name);
-  const folded = foldText(name);
-  const meanings = typed
-    .flatMap(({ meanings }) => [...meanings])
-    .sort(
-      ([a, fitA], [b, fitB]) => fitB * index.rarity(b) - fitA * index.rarity(a),
-    );
-  const ranked = entriesNamedAny(
-    index,
-    meanings.map(([word]) => word),
-    MAX_ENTRIES_COMPARED,
-  )
-    .map((entry) => compare(index, typed, entry))
-    .filter(({ fit }) => fit >= MIN_FIT)
-    .sort((a, b) => b.score - a.score);
-  const exact = ranked.filter(
-    ({ entry, fit }) => fit === 1 && foldText(entry.spirit.name) === folded,
-  );
-
-  return [...new Set([...exact, ...ranked])]
-    .slice(0, MAX_CANDIDATES)
-    .map((comparison, place) => ({
-      spiritId: comparison.entry.spirit.id,
-      confidence: exact.includes(comparison)
-        ? 1
-        : place === 0 && comparison.fit === 1 && comparison.untypedWords === 0
-          ? SURE
-          : UNSURE * comparison.fit,
-    }));
-}
-
-function compare(
+/** Sure only of a catalog name itself, or of the one entry that has just the same words. */
+export function matchName(
   index: CatalogIndex,
-  typed: TypedWord[],
-  entry: Entry,
-): Comparison {
-  const untyped = new Set(
-    entry.nameWords.filter((word) => !FILLER_WORDS.has(word)),
+  typedName: string,
+): SpiritMatch[] {
+  const name = withoutMeasures(typedName.slice(0, MAX_TYPED_CHARACTERS));
+  const exact = [typedName, name]
+    .map(index.entriesCalled)
+    .find(({ length }) => length > 0);
+  if (exact)
+    return exact
+      .slice(0, MAX_CANDIDATES)
+      .map(({ id }) => ({ spiritId: id, confidence: 1 }));
+
+  const typed = typedWordsOf(index, name);
+  const ranked = likelyEntries(index, typed)
+    .flatMap((entry) => fitOf(entry, typed) ?? [])
+    .sort((a, b) => scoreOf(b) - scoreOf(a));
+  const sameWords = ranked.filter(
+    ({ fit, untypedWords }) => fit === 1 && untypedWords === 0,
   );
-  const weightOf = ({ word }: TypedWord): number =>
-    FILLER_WORDS.has(word) && !SPIRIT_KINDS.includes(word)
-      ? 0
-      : index.rarity(word);
-  let matched = 0;
-  for (const typedWord of typed) {
-    const { fit, words } = findIn(entry, typedWord);
-    matched += fit * weightOf(typedWord);
-    for (const word of words) untyped.delete(word);
-  }
-  const fit = matched / sum(typed.map(weightOf));
-  return {
-    entry,
-    fit,
-    untypedWords: untyped.size,
-    score:
-      fit -
-      UNTYPED_WORD_COST * untyped.size +
-      (NAME_POPULARITY_WORTH * entry.spirit.popularity) / 100,
-  };
+  const isBestSure = sameWords.length === 1 && sameWords[0] === ranked[0];
+
+  return ranked.slice(0, MAX_CANDIDATES).map((nameFit, place) => ({
+    spiritId: nameFit.entry.id,
+    confidence:
+      isBestSure && place === 0
+        ? SAME_WORDS_CONFIDENCE
+        : guessConfidence(nameFit),
+  }));
 }
 
-function findIn(
-  { nameWords, factWords }: Entry,
+function likelyEntries(index: CatalogIndex, typed: TypedWord[]): Entry[] {
+  const entries = typed
+    .filter(({ meanings }) =>
+      [...meanings.keys()].some((word) => index.entriesWith(word).length > 0),
+    )
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, WORDS_LOOKED_UP)
+    .flatMap(({ meanings }) => {
+      const closestFirst = [...meanings].sort(
+        ([a, fitA], [b, fitB]) =>
+          fitB - fitA || index.rarity(b) - index.rarity(a),
+      );
+      return entriesWithAny(
+        index,
+        closestFirst.map(([word]) => word),
+        MAX_ENTRIES_PER_WORD,
+      );
+    });
+  return [...new Set(entries)];
+}
+
+function fitOf(entry: Entry, typed: TypedWord[]): NameFit | undefined {
+  const fit =
+    sum(
+      typed.map((typedWord) => typedWord.weight * wordFit(entry, typedWord)),
+    ) / sum(typed.map(({ weight }) => weight));
+  return fit >= MIN_NAME_FIT
+    ? { entry, fit, untypedWords: untypedWordsOf(entry, typed).length }
+    : undefined;
+}
+
+function wordFit(
+  { nameWords, factWords, initials }: Entry,
   { word, meanings }: TypedWord,
-): { fit: number; words: string[] } {
-  const fit = Math.max(
-    ...nameWords.map((nameWord) => meanings.get(nameWord) ?? 0),
+): number {
+  if (factWords.includes(word)) return 1;
+  const asInitials =
+    word.length > 1 && !isNumber(word) && initials.includes(word)
+      ? LOOSE_FIT
+      : 0;
+  return nameWords.reduce(
+    (best, nameWord) => Math.max(best, meanings.get(nameWord) ?? 0),
+    asInitials,
   );
-  if (fit > 0)
-    return {
-      fit,
-      words: nameWords.filter((nameWord) => meanings.get(nameWord) === fit),
-    };
-  if (factWords.includes(word)) return { fit: FACT_FIT, words: [] };
-  const first = nameWords
-    .map((nameWord) => nameWord[0])
-    .join("")
-    .indexOf(word);
-  if (word.length > 1 && first >= 0)
-    return {
-      fit: INITIALS_FIT,
-      words: nameWords.slice(first, first + word.length),
-    };
-  return { fit: 0, words: [] };
+}
+
+function untypedWordsOf({ nameWords }: Entry, typed: TypedWord[]): string[] {
+  return nameWords.filter(
+    (word) =>
+      !FILLER_WORDS.has(word) &&
+      !typed.some(({ meanings }) => meanings.get(word) === 1),
+  );
+}
+
+function scoreOf({ entry, fit, untypedWords }: NameFit): number {
+  return fit - UNTYPED_WORD_COST * untypedWords + NAME_FAME_WORTH * entry.fame;
+}
+
+function guessConfidence(nameFit: NameFit): number {
+  return (
+    (MAX_GUESS_CONFIDENCE * Math.max(0, scoreOf(nameFit))) /
+    (1 + NAME_FAME_WORTH)
+  );
 }

@@ -1,67 +1,88 @@
 import type { CatalogIndex } from "./catalog-index";
 import { sightingsAt, spellingsStartingWith } from "./vocabulary";
-import { FILLER_WORDS } from "./word-lists";
-import { isNumber, spellingsOf, withoutMeasures, wordFor } from "./words";
-
-/** More than any name has. It bounds the work that a pasted paragraph can cause. */
-const MAX_TYPED_WORDS = 20;
+import { LINKING_WORDS } from "./word-lists";
+import { isNumber, spellingsOf, wordFor } from "./words";
 
 /** "Bunna" may be Bunnahabhain, but two letters begin too many words. */
-const MIN_SHORT_FORM_LETTERS = 3;
+const MIN_LOOSE_LETTERS = 3;
 
-/** How well a word is meant by its first letters, or by a spelling with one slip. Exact is 1. */
-const SHORT_FORM_FIT = 0.75;
-const FIT_PER_SLIP = 0.75;
+/** A word that more than one spirit in fifty has, such as "cask", is typed as it is meant. */
+const MIN_MISSPELT_RARITY = 4;
+
+/** How well a word is meant when it is cut short, run together, or has one slip. Exact is 1. */
+export const LOOSE_FIT = 0.75;
 
 export interface TypedWord {
   word: string;
+  /** How much it matters that a spirit has it. */
+  weight: number;
   /** The catalog's words that it could stand for, and how well, from 0 to 1. */
   meanings: Map<string, number>;
 }
 
 export function typedWordsOf(index: CatalogIndex, name: string): TypedWord[] {
-  const spellings = spellingsOf(withoutMeasures(name)).slice(
-    0,
-    MAX_TYPED_WORDS,
-  );
+  const spellings = spellingsOf(name);
 
   return spellings.map((spelling, position) => {
-    const meanings = looseMeanings(index, spelling);
-    meanings.set(wordFor(spelling), 1);
+    const word = wordFor(spelling);
+    const meanings = looseMeanings(index, spelling).set(word, 1);
     // "Glen Dronach" is GlenDronach.
-    for (const first of [position - 1, position]) {
-      const pair = spellings.slice(Math.max(0, first), first + 2);
+    for (const pair of [
+      spellings.slice(position - 1, position + 1),
+      spellings.slice(position, position + 2),
+    ]) {
       if (!pair.some(isNumber)) meanings.set(wordFor(pair.join("")), 1);
     }
-    return { word: wordFor(spelling), meanings };
+    return {
+      word,
+      weight: LINKING_WORDS.has(word) ? 0 : index.rarity(word),
+      meanings,
+    };
   });
 }
 
 function looseMeanings(
-  { vocabulary }: CatalogIndex,
+  index: CatalogIndex,
   spelling: string,
 ): Map<string, number> {
-  const meanings = new Map<string, number>();
-  if (
-    spelling.length < MIN_SHORT_FORM_LETTERS ||
-    isNumber(spelling) ||
-    FILLER_WORDS.has(wordFor(spelling))
-  )
-    return meanings;
+  if (spelling.length < MIN_LOOSE_LETTERS || isNumber(spelling))
+    return new Map();
 
-  for (const { spelling: near, end, slips } of sightingsAt(
-    vocabulary,
-    spelling,
-    0,
-  )) {
-    const fit = Math.max(
-      FIT_PER_SLIP ** slips,
-      meanings.get(wordFor(near)) ?? 0,
-    );
-    if (end === spelling.length) meanings.set(wordFor(near), fit);
-  }
-  for (const longer of spellingsStartingWith(vocabulary, spelling)) {
-    meanings.set(wordFor(longer), SHORT_FORM_FIT);
+  const meanings = misspeltMeanings(index, spelling);
+  for (const meant of [
+    ...spellingsStartingWith(index.vocabulary, spelling),
+    ...halvesOf(index, spelling),
+  ]) {
+    meanings.set(wordFor(meant), LOOSE_FIT);
   }
   return meanings;
+}
+
+function misspeltMeanings(
+  index: CatalogIndex,
+  typed: string,
+): Map<string, number> {
+  if (index.rarity(wordFor(typed)) < MIN_MISSPELT_RARITY) return new Map();
+
+  const closestLast = sightingsAt(index.vocabulary, typed, 0)
+    .filter(({ end }) => end === typed.length)
+    .sort((a, b) => b.slips - a.slips);
+  return new Map(
+    closestLast.map(({ spelling, slips }) => [
+      wordFor(spelling),
+      LOOSE_FIT ** slips,
+    ]),
+  );
+}
+
+/** "Eldorado" is El Dorado. */
+function halvesOf(index: CatalogIndex, spelling: string): string[] {
+  return Array.from(spelling, (_, cut) => [
+    spelling.slice(0, cut),
+    spelling.slice(cut),
+  ])
+    .filter((halves) =>
+      halves.every((half) => index.entriesWith(wordFor(half)).length > 0),
+    )
+    .flat();
 }

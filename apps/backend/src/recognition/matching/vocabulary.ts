@@ -1,6 +1,7 @@
 /** A tree of letters, which finds near spellings without looking at every word. */
 export interface Vocabulary {
-  letter: string;
+  /** The letter that leads to each branch. */
+  letters: string;
   branches: Vocabulary[];
   /** The spelling that ends here, if one does. */
   spelling: string | null;
@@ -18,20 +19,17 @@ export interface Sighting {
 const MIN_LETTERS_FOR_ONE_SLIP = 4;
 const MIN_LETTERS_FOR_TWO_SLIPS = 6;
 
-export function emptyVocabulary(letter = ""): Vocabulary {
-  return { letter, branches: [], spelling: null };
+/** Two slips among a word's first letters would lead into most of the tree. */
+const LETTERS_BEFORE_SECOND_SLIP = 3;
+
+export function emptyVocabulary(): Vocabulary {
+  return { letters: "", branches: [], spelling: null };
 }
 
 export function addSpelling(vocabulary: Vocabulary, spelling: string): void {
   let node = vocabulary;
-  for (const letter of spelling.split("")) {
-    let branch = branchFor(node, letter);
-    if (!branch) {
-      branch = emptyVocabulary(letter);
-      node.branches.push(branch);
-    }
-    node = branch;
-  }
+  for (const letter of spelling.split(""))
+    node = branchFor(node, letter) ?? addBranch(node, letter);
   node.spelling = spelling;
 }
 
@@ -44,25 +42,25 @@ export function sightingsAt(
   const sightings: Sighting[] = [];
 
   function follow(
-    { spelling, branches }: Vocabulary,
+    node: Vocabulary | undefined,
     end: number,
     slips: number,
   ): void {
-    if (end > text.length) return;
+    if (!node || end > text.length) return;
+    const { spelling, branches } = node;
     if (spelling && slips <= slipsAllowedIn(spelling))
       sightings.push({ spelling, start, end, slips });
 
-    // Two slips in the first letters would lead into most of the tree.
-    const canSlip =
-      slips === 0 || (slips === 1 && (end === 0 || end - start >= 3));
+    const asWritten = branchFor(node, text[end]);
+    follow(asWritten, end + 1, slips);
+    if (!canSlipAgain(slips, start, end)) return;
+
+    // The text has a letter too many, lacks one, or has the wrong one.
+    follow(branchFor(node, text[end + 1]), end + 2, slips + 1);
     for (const branch of branches) {
-      if (branch.letter === text[end]) {
-        follow(branch, end + 1, slips);
-      } else if (canSlip) {
-        follow(branch, end, slips + 1);
-        follow(branch, end + 1, slips + 1);
-        if (branch.letter === text[end + 1]) follow(branch, end + 2, slips + 1);
-      }
+      if (branch === asWritten) continue;
+      follow(branch, end, slips + 1);
+      follow(branch, end + 1, slips + 1);
     }
   }
 
@@ -85,10 +83,26 @@ function spellingsUnder({ spelling, branches }: Vocabulary): string[] {
 }
 
 function branchFor(
-  { branches }: Vocabulary,
-  letter: string,
+  { letters, branches }: Vocabulary,
+  letter: string | undefined,
 ): Vocabulary | undefined {
-  return branches.find((branch) => branch.letter === letter);
+  const position = letter ? letters.indexOf(letter) : -1;
+  return position === -1 ? undefined : branches[position];
+}
+
+function addBranch(node: Vocabulary, letter: string): Vocabulary {
+  const branch = emptyVocabulary();
+  node.letters += letter;
+  node.branches.push(branch);
+  return branch;
+}
+
+/** Two letters may always be missing from the start of a line, where a label curves out of sight. */
+function canSlipAgain(slips: number, start: number, end: number): boolean {
+  if (slips === 0) return true;
+  return (
+    slips === 1 && (end === 0 || end - start >= LETTERS_BEFORE_SECOND_SLIP)
+  );
 }
 
 function slipsAllowedIn({ length }: string): number {

@@ -47,13 +47,18 @@ export const OTHER_KINDS = wordsIn(`
     cabernet sauvignon merlot chardonnay pinot riesling shiraz malbec zinfandel
     water soda cola tonic lemonade juice syrup sauce vinegar oil`);
 
-/** Words that a name can gain or lose and still mean the same bottle. */
+/** Words that carry no meaning of their own in a name. */
+export const LINKING_WORDS = new Set(
+  wordsIn("a and by de del di du el in la le no of the with y year old"),
+);
+
+/** Words that people and labels leave out of a name. */
 export const FILLER_WORDS = new Set([
+  ...LINKING_WORDS,
   ...SPIRIT_KINDS,
   ...wordsIn(`
-    a an and by de del di du el in la le no of the with y year old aged
-    scotch irish kentucky tennessee canadian japanese straight blended malt
-    london flavoured distillery co company`),
+    scotch irish kentucky tennessee canadian japanese london
+    straight blended aged flavoured distillery co company`),
 ]);
 
 /** Words that are printed on any label, however few names hold them. */
@@ -62,6 +67,14 @@ export const SMALL_PRINT_WORDS = new Set(
     alc alcohol vol volume proof ml cl net content est estd established since founded
     distilled distilling distiller bottled bottle matured produced product produce imported made
     handmade handcrafted crafted hand filtered chill non natural quality premium finest smooth
-    spirit drink enjoy responsibly government warning from for at on to is our original
-    scotland ireland france mexico usa islay speyside agave`),
+    spirit drink enjoy responsibly government warning an from for at on to is our original
+    scotland ireland france mexico usa islay speyside malt agave`),
 );
+
+/** The matcher knows these even if no name holds them. */
+export const LISTED_SPELLINGS = [
+  ...SYNONYMS.keys(),
+  ...OTHER_KINDS,
+  ...FILLER_WORDS,
+  ...SMALL_PRINT_WORDS,
+];

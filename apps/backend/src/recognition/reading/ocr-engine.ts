@@ -35,6 +35,7 @@ export async function loadOcrEngine(): Promise<OcrEngine> {
       await loadModel(models.detectionPath),
       {
         channelOrder: "bgr",
+        // It is handed views that are already scaled.
         maxSideLength: Infinity,
         // The defaults suit print on paper, and miss lettering that is ornate or on glass.
         textPixelThreshold: 0.03,
@@ -60,8 +61,10 @@ export async function loadCharacters(): Promise<string[]> {
   return [...dictionary.split("\n"), " "];
 }
 
+export async function readModel(path: string): Promise<ArrayBuffer> {
+  return new Uint8Array(await readFile(path)).buffer;
+}
+
 async function loadModel(path: string): Promise<OrtInferenceSession> {
-  return singleThreadRuntime.InferenceSession.create(
-    new Uint8Array(await readFile(path)).buffer,
-  );
+  return singleThreadRuntime.InferenceSession.create(await readModel(path));
 }

@@ -3,7 +3,9 @@ import { createRequire } from "node:module";
 import { toStoredBarcode } from "@copita/common/barcode";
 import { Image } from "paddleocr";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
+import type { TextLine } from "../label-reading";
 import { cutStrip } from "./cut-strip";
+import { wholeOf } from "./strip";
 
 /** zxing reads along rows, so we cut rows in this many directions. One then crosses every bar. */
 const DIRECTIONS = 8;
@@ -11,13 +13,22 @@ const DIRECTIONS = 8;
 interface Sweep {
   rows: number;
   rowsThatMustAgree: number;
+  samplesPerPixel: number;
 }
 
 /** Most photos hold no barcode, and a few rows settle that cheaply. */
-const QUICK_SWEEP: Sweep = { rows: 40, rowsThatMustAgree: 1 };
+const QUICK_SWEEP: Sweep = {
+  rows: 40,
+  rowsThatMustAgree: 1,
+  samplesPerPixel: 1,
+};
 
-/** One row alone can misread. */
-const CAREFUL_SWEEP: Sweep = { rows: 440, rowsThatMustAgree: 2 };
+/** One row alone can misread, and thin bars need more than one sample a pixel. */
+const CAREFUL_SWEEP: Sweep = {
+  rows: 440,
+  rowsThatMustAgree: 2,
+  samplesPerPixel: 2,
+};
 
 /** Left alone, zxing would fetch its binary from a CDN. */
 export async function loadBarcodeReader(): Promise<void> {
@@ -44,22 +55,30 @@ export async function readBarcode(photo: Image): Promise<string | null> {
   return null;
 }
 
+/** For a barcode that the quick sweeps passed over. Its printed number shows which way it lies. */
+export async function readBarcodeAlongDigits(
+  photo: Image,
+  lines: TextLine[],
+): Promise<string | null> {
+  const digits = lines.find(({ text }) => /\d{5}/.test(text));
+  return digits
+    ? sweep(redChannelOf(photo), digits.angle, CAREFUL_SWEEP)
+    : null;
+}
+
 async function sweep(
   photo: Image,
   angle: number,
-  { rows, rowsThatMustAgree }: Sweep,
+  { rows, rowsThatMustAgree, samplesPerPixel }: Sweep,
 ): Promise<string | null> {
-  const cos = Math.cos(angle);
-  const sin = Math.sin(angle);
   const wholePhoto = {
-    centreX: photo.width / 2,
-    centreY: photo.height / 2,
+    ...wholeOf(photo),
     angle,
-    length: Math.hypot(photo.width * cos, photo.height * sin),
-    height: Math.hypot(photo.width * sin, photo.height * cos),
+    length: reachAcross(photo, angle),
+    height: reachAcross(photo, angle + Math.PI / 2),
   };
   const cut = cutStrip(photo, wholePhoto, {
-    width: Math.ceil(wholePhoto.length),
+    width: Math.ceil(wholePhoto.length * samplesPerPixel),
     height: rows,
   });
 
@@ -71,6 +90,11 @@ async function sweep(
     tryDownscale: false,
   });
   return found ? toStoredBarcode(found.text) : null;
+}
+
+/** How far the photo reaches in a direction, leaving out its corners. */
+function reachAcross({ width, height }: Image, angle: number): number {
+  return Math.hypot(width * Math.cos(angle), height * Math.sin(angle));
 }
 
 /** Barcodes are printed to be read in a till's red light. */
