@@ -52,6 +52,7 @@ export async function eraseMember(
       .set({ message: null })
       .where("fromUserId", "=", userId)
       .execute();
+    await trx.deleteFrom("decisions").where("subject", "=", userId).execute();
     await trx.deleteFrom("users").where("id", "=", userId).execute();
   });
 }

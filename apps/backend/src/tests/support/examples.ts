@@ -4,6 +4,7 @@ import { addDays } from "date-fns/addDays";
 import { signInCodeIn } from "../../../../../dev/stand-ins/server/mailbox";
 import { addCode } from "../fixtures/codes";
 import { addReview } from "../fixtures/reviews";
+import { addSpirit } from "../fixtures/spirits";
 import { addRecords, KNOWN_BARCODE } from "./member-records";
 import type { JsonSchema, Operation } from "./operations";
 import { blankImage } from "./photos";
@@ -26,6 +27,7 @@ export async function examplesAbout(api: TestApi, owner: TestMember) {
 
   // By the word that stands before the parameter.
   const inPaths = {
+    blocks: friend.id,
     cellar: bottle.id,
     codes: codeId,
     gifts: records.giftReceived.id,
@@ -36,9 +38,11 @@ export async function examplesAbout(api: TestApi, owner: TestMember) {
     reviews: friendsReview.id,
     scans: records.scanId,
     spirits: spiritId,
+    suggestions: records.suggestion.id,
   };
   const byName = {
     barcode: KNOWN_BARCODE,
+    barcodes: [KNOWN_BARCODE],
     bottleMl: 700,
     cellarItemId: bottle.id,
     code,
@@ -46,6 +50,7 @@ export async function examplesAbout(api: TestApi, owner: TestMember) {
     cursor: undefined,
     deleteReviews: true,
     email,
+    imageUrl: photoUrl,
     ingredient: "lemon juice",
     lat: 55.63,
     lng: -6.15,
@@ -54,12 +59,14 @@ export async function examplesAbout(api: TestApi, owner: TestMember) {
     photoUrl,
     sourceCellarItemId: bottle.id,
     spiritId,
+    survivorId: (await addSpirit(api, { name: "Other Test" })).id,
     toUserId: friend.id,
   };
   const byRoute = {
     "PATCH /cellar/{id}": { state: "open" },
     "POST /auth/verify": { code: signInCodeIn(api.mailbox.sentTo(email)[0]) },
     "POST /gifts/{id}/cancel": { id: records.giftSent.id },
+    "POST /members/{id}/reports": { id: friend.id },
     "POST /moderation/codes": { code: "FAIR", kind: "tradeshow" },
   };
 
