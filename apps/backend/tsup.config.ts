@@ -5,6 +5,7 @@ export default defineConfig({
     index: "src/index.ts",
     "label-worker": "src/recognition/label-worker.ts",
     "appoint-moderator": "scripts/appoint-moderator.ts",
+    "download-catalog": "scripts/download-catalog.ts",
     "import-catalog": "scripts/import-catalog.ts",
   },
   format: "esm",
