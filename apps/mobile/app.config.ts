@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: "app.copita",
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: "app.copita",
@@ -31,6 +32,7 @@ const config: ExpoConfig = {
       "android.permission.ACCESS_FINE_LOCATION",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
@@ -71,7 +73,9 @@ const config: ExpoConfig = {
           "Copita uses your rough position to show spirits that are popular around you.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the library links the API and the App Store then demands a sentence.
+        motionUsagePermission:
+          "Copita does not read your motion or fitness activity.",
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],

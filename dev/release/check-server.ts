@@ -95,11 +95,11 @@ async function signsUp(api: AxiosInstance): Promise<void> {
 }
 
 async function recognisesLabel(api: AxiosInstance): Promise<void> {
-  const label = await drawLabel([
+  const label = await drawLabel(
     "LAPHROAIG",
     "ISLAY SINGLE MALT",
     "AGED 10 YEARS",
-  ]);
+  );
   const form = new FormData();
   form.set("photo", new File([label], "label.jpg"));
   const upload = await api.post("/media", form);

@@ -13,7 +13,7 @@ const IDLE_SWEEP_MS = 50;
 
 export type Api = Pick<Router, "fetch">;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Takes no new requests, and waits for those in flight. */
   close(): Promise<void>;

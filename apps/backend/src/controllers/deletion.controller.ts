@@ -1,17 +1,18 @@
-import type { AccountDeletion } from "@copita/validators/account";
+import type { AccountDeletion, DepartedUser } from "@copita/validators/account";
 import { Refusal } from "@/errors";
 import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { cancelPendingGifts } from "./gift-answers.controller";
 import { deleteReviewsBy } from "./reviews.controller";
+import { erasePositions } from "./sightings.controller";
 import { checkSignInCode, spendSignInCode } from "./sign-in-codes.controller";
-import { findAccount } from "./users.controller";
+import { findAccount, readUser } from "./users.controller";
 
 export function deleteAccount(
   { db, now }: Services,
   userId: string,
   choice: AccountDeletion,
-): Promise<void> {
+): Promise<DepartedUser> {
   return db
     .transaction()
     .execute((trx) => closeAccount(trx, userId, choice, now()));
@@ -40,7 +41,7 @@ async function closeAccount(
   userId: string,
   { deleteReviews }: AccountDeletion,
   now: Date,
-): Promise<void> {
+): Promise<DepartedUser> {
   if (deleteReviews) await deleteReviewsBy(trx, userId, now);
   await cancelPendingGifts(trx, userId);
   await trx
@@ -49,5 +50,9 @@ async function closeAccount(
     .where("id", "=", userId)
     .execute();
   await trx.deleteFrom("sessions").where("userId", "=", userId).execute();
-  await trx.deleteFrom("sightings").where("userId", "=", userId).execute();
+  await erasePositions(trx, userId);
+  return {
+    ...(await readUser(trx, userId)),
+    deletionRequestedAt: now.toISOString(),
+  };
 }

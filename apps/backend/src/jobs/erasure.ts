@@ -34,18 +34,11 @@ export async function eraseMember(
   await removePhotos(services, sql`photos."userId" = ${userId}`);
 
   await services.db.transaction().execute(async (trx) => {
-    const ownPendingSpirits = trx
-      .selectFrom("spirits")
-      .select("id")
-      .where("ownerId", "=", userId)
-      .where("status", "=", "pending");
     // Only reviews that others can read are worth keeping without their author.
     await trx
       .deleteFrom("reviews")
       .where("userId", "=", userId)
-      .where((eb) =>
-        eb("state", "!=", "visible").or("spiritId", "in", ownPendingSpirits),
-      )
+      .where("state", "!=", "visible")
       .execute();
     await trx
       .updateTable("gifts")

@@ -13,7 +13,7 @@ const SCHEDULE = `
 `;
 const RESTART_DELAY_MS = 5000;
 
-export interface Jobs {
+interface Jobs {
   stop(): Promise<void>;
 }
 

@@ -1,11 +1,12 @@
 import {
   accountDeletionSchema,
   dataExportSchema,
+  departedUserSchema,
 } from "@copita/validators/account";
 import { createRoute } from "@hono/zod-openapi";
 import { deleteAccount } from "@/controllers/deletion.controller";
 import { exportMemberData } from "@/controllers/export.controller";
-import { answers, answersNothing } from "@/openapi/describe";
+import { answers } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";
 
@@ -21,7 +22,7 @@ const deleteMe = createRoute({
   path: "/me",
   summary: "Close the account at once, and have it erased",
   request: { query: accountDeletionSchema },
-  responses: answersNothing,
+  responses: answers(departedUserSchema),
 });
 
 export function accountRoutes(services: Services): Router {
@@ -31,10 +32,12 @@ export function accountRoutes(services: Services): Router {
     c.json(await exportMemberData(services, c.get("caller").id), 200),
   );
 
-  router.openapi(deleteMe, async (c) => {
-    await deleteAccount(services, c.get("caller").id, c.req.valid("query"));
-    return c.body(null, 204);
-  });
+  router.openapi(deleteMe, async (c) =>
+    c.json(
+      await deleteAccount(services, c.get("caller").id, c.req.valid("query")),
+      200,
+    ),
+  );
 
   return router;
 }

@@ -59,6 +59,7 @@ export async function examplesAbout(api: TestApi, owner: TestMember) {
     photoUrl,
     sourceCellarItemId: bottle.id,
     spiritId,
+    style: "single malt",
     survivorId: (await addSpirit(api, { name: "Other Test" })).id,
     toUserId: friend.id,
   };
