@@ -12,8 +12,9 @@ import { sum } from "./matching/sum";
 import { startReaderPool } from "./reader-pool";
 import type { Recognition, Recognizer } from "./recognizer";
 
-/** Far more than a full pool needs, so only a stuck worker reaches it. */
+/** Several times what the last scan in a full pool needs. */
 const TIME_LIMIT_MS = 20_000;
+const STUCK_AFTER_MS = 120_000;
 
 /** About a brand and a kind of spirit. With fewer, a better photo is likely to help. */
 const ENOUGH_LETTERS = 12;
@@ -41,6 +42,7 @@ export async function startLabelRecognizer({
     workerFile: WORKER_FILE,
     workers,
     timeLimitMs: TIME_LIMIT_MS,
+    stuckAfterMs: STUCK_AFTER_MS,
   });
   const scan = (jpeg: Buffer): Promise<Recognition> =>
     pool.admit((read) => recognize(matcher, read, jpeg));

@@ -9,12 +9,19 @@ const RETRY_AFTER_SECONDS = 3;
 interface PoolOptions {
   workerFile: URL;
   workers: number;
+  /** When the member is told to try again. */
   timeLimitMs: number;
+  /**
+   * When the scan's worker is ended and replaced. Keep it far beyond any scan that is merely
+   * slow: onnxruntime aborts the whole process if its thread is ended in mid-inference.
+   */
+  stuckAfterMs: number;
 }
 
-export interface ReaderPool {
+interface ReaderPool {
   /** Runs one scan, which may read several times. It is refused at once if the pool is full. */
   admit<Result>(scan: (read: ReadLabel) => Promise<Result>): Promise<Result>;
+  /** Lets the photos in hand be read first. */
   close(): Promise<void>;
 }
 
@@ -23,6 +30,7 @@ export function startReaderPool({
   workerFile,
   workers,
   timeLimitMs,
+  stuckAfterMs,
 }: PoolOptions): ReaderPool {
   const pool = new Piscina({
     filename: workerFile.href,
@@ -40,18 +48,26 @@ export function startReaderPool({
     async admit(scan) {
       // Piscina's own maxQueue does not count tasks that have a signal.
       if (scansInHand >= workers * SCANS_PER_WORKER) throw tooBusy();
-      const signal = AbortSignal.timeout(timeLimitMs);
       scansInHand++;
-      try {
-        return await scan((task) => pool.run(task, { signal }));
-      } catch (error) {
-        throw signal.aborted ? tooSlow() : error;
-      } finally {
-        scansInHand--;
-      }
+
+      const signal = AbortSignal.timeout(stuckAfterMs);
+      const result = scan((task) => pool.run(task, { signal })).finally(
+        () => scansInHand--,
+      );
+      return withinLimit(result, timeLimitMs);
     },
     close: () => pool.close(),
   };
+}
+
+function withinLimit<Result>(
+  result: Promise<Result>,
+  limitMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(tooSlow()), limitMs);
+    result.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 function tooBusy(): Refusal {

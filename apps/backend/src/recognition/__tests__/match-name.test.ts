@@ -10,7 +10,7 @@ const CATALOG = [
   "Kilbrannan Quarter Cask",
   "El Faro Añejo",
   "Glen Test 2019",
-  "Marchand VSOP",
+  { name: "Marchand VSOP", abvPct: 40 },
 ];
 
 async function type(name: string, spirits: TestSpirit[] = CATALOG) {
@@ -40,6 +40,7 @@ test.each([
   ["Kilbrannan sherry", "Kilbrannan 12 Year Old Sherry Oak"],
   ["Elfaro", "El Faro Añejo"],
   ["Glen Test 2021", "Glen Test 2019"],
+  ["Marchand VSOP 60%", "Marchand VSOP"],
   ["Marchand VSOP gin", "Marchand VSOP"],
 ])("%s offers %s, and asks", async (typed, name) => {
   expect(await type(typed)).toEqual({ first: name, isSure: false });
@@ -76,7 +77,7 @@ test("whatever is typed, confidences fall from at most one to at least zero", as
   const index = await indexOf(CATALOG);
   const word = fc.oneof(
     fc.string({ unit: "binary" }),
-    fc.constantFrom(...CATALOG.join(" ").split(" ")),
+    fc.constantFrom("Kilbrannan", "12", "Sherry", "QC", "El", "40%"),
   );
 
   fc.assert(

@@ -3,9 +3,14 @@ import { SCANS_PER_WORKER, startReaderPool } from "../reader-pool";
 
 const BLANK = { lines: [], barcode: null };
 
-function startScanner(timeLimitMs = 30_000) {
+function startScanner({ timeLimitMs = 30_000, stuckAfterMs = 30_000 } = {}) {
   const workerFile = new URL("unreliable-worker.ts", import.meta.url);
-  const pool = startReaderPool({ workerFile, workers: 1, timeLimitMs });
+  const pool = startReaderPool({
+    workerFile,
+    workers: 1,
+    timeLimitMs,
+    stuckAfterMs,
+  });
   onTestFinished(pool.close);
   return (order: "read" | "crash" | "hang") =>
     pool.admit((read) => read({ jpeg: Buffer.from(order) }));
@@ -44,14 +49,16 @@ test("a crash fails its own scan and not the one waiting behind it", async () =>
 });
 
 test("a scan that hangs ends with a message", async () => {
-  await expect(startScanner(50)("hang")).rejects.toMatchObject({
+  await expect(
+    startScanner({ timeLimitMs: 10, stuckAfterMs: 500 })("hang"),
+  ).rejects.toMatchObject({
     status: 503,
     message: "Reading that label took too long. Try again.",
   });
 });
 
 test("a worker that hangs is replaced", async () => {
-  const scan = startScanner(1000);
+  const scan = startScanner({ stuckAfterMs: 1000 });
   const readsSoon = () =>
     expect.poll(() => scan("read"), { timeout: 25_000 }).toEqual(BLANK);
   await readsSoon();

@@ -3,7 +3,13 @@ import type { SpiritFacts, SpiritType } from "@copita/validators/spirit";
 import { mapInTurns } from "./map-in-turns";
 import { addSpelling, emptyVocabulary, type Vocabulary } from "./vocabulary";
 import { LISTED_SPELLINGS } from "./word-lists";
-import { isNumber, strengthWord, wordFor, wordsOf } from "./words";
+import {
+  isNumber,
+  strengthWord,
+  withoutMeasures,
+  wordFor,
+  wordsOf,
+} from "./words";
 
 /** A word is no commoner in the world because a catalog is small, so rarity assumes at least this many. */
 const MIN_CATALOG_SIZE = 25_000;
@@ -101,7 +107,7 @@ function entryFor(spirit: IndexedSpirit): Entry {
     region,
     ageYears,
   ];
-  const nameWords = [...new Set(wordsOf(name))];
+  const nameWords = [...new Set(wordsOf(withoutMeasures(name)))];
   const factWords = new Set(wordsOf(facts.join(" ")));
   if (abvPct) factWords.add(strengthWord(abvPct));
 

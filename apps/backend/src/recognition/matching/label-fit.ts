@@ -20,7 +20,7 @@ const WRONG_KIND_COST = 4;
 const NOT_A_SPIRIT_COST = 12;
 
 /** Only a word that was read this surely may count against a spirit. */
-export const PLAINLY_PRINTED = 0.8;
+export const PLAINLY_PRINTED = 0.75;
 
 export interface LabelFit {
   entry: Entry;

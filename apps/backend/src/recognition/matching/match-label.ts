@@ -21,12 +21,15 @@ const FAME_WORTH = 6;
 /** Stray words gather less support than this, and a brand alone gathers more. */
 const MIN_MATCH_STRENGTH = 7.5;
 
+/** Once there is a match, weaker fits are worth showing too, but not those on one common word. */
+const MIN_RUNNER_UP_STRENGTH = 6.5;
+
 /** Fame and doubt choose within a range. Only this share of them decides if there is a match at all. */
 const RANKING_SHARE = 0.5;
 
 /** How far a bottle that fits perfectly leads a sibling that the catalog lacks, and the extra for fame. */
-const LEAD_OVER_UNLISTED = 5;
-const FAME_LEAD_OVER_UNLISTED = 2;
+const LEAD_OVER_UNLISTED = 4;
+const FAME_LEAD_OVER_UNLISTED = 2.75;
 
 /** A slogan or a town is rarer than any expression's name, so rarity beyond this means nothing. */
 const MAX_UNEXPLAINED_WEIGHT = 5;
@@ -46,7 +49,7 @@ export function matchLabel(
     .sort((a, b) => scoreOf(b) - scoreOf(a))
     .slice(0, MAX_CANDIDATES);
   const [best] = ranked;
-  if (!best || scoreOf(best) < noMatchScore(best)) return [];
+  if (!best || strengthOf(best) < MIN_MATCH_STRENGTH) return [];
 
   // The candidates share the confidence with two more answers: nothing, and a bottle that we lack.
   const scores = [
@@ -57,10 +60,12 @@ export function matchLabel(
   const oddsOf = (score: number): number =>
     Math.exp((score - scoreOf(best)) / SCORE_PER_ODDS);
   const allOdds = sum(scores.map(oddsOf));
-  return ranked.map((fit) => ({
-    spiritId: fit.entry.id,
-    confidence: oddsOf(scoreOf(fit)) / allOdds,
-  }));
+  return ranked
+    .filter((fit) => strengthOf(fit) >= MIN_RUNNER_UP_STRENGTH)
+    .map((fit) => ({
+      spiritId: fit.entry.id,
+      confidence: oddsOf(scoreOf(fit)) / allOdds,
+    }));
 }
 
 function likelyEntries(index: CatalogIndex, clues: Clues): Entry[] {
@@ -74,11 +79,13 @@ function scoreOf({ entry, support, doubt }: LabelFit): number {
   return support - doubt + FAME_WORTH * entry.fame;
 }
 
-/** The score of "none of these", which the best fit must beat. */
+function strengthOf(fit: LabelFit): number {
+  return fit.support + RANKING_SHARE * (scoreOf(fit) - fit.support);
+}
+
+/** "None of these" trails the best fit by as much as that is stronger than it need be. */
 function noMatchScore(best: LabelFit): number {
-  const strength =
-    best.support + RANKING_SHARE * (scoreOf(best) - best.support);
-  return scoreOf(best) + MIN_MATCH_STRENGTH - strength;
+  return scoreOf(best) - (strengthOf(best) - MIN_MATCH_STRENGTH);
 }
 
 /** An unlisted sibling would have none of the best fit's faults, and could explain one more word. */

@@ -4,14 +4,11 @@ import { type CatalogIndex, entriesWithAny, type Entry } from "./catalog-index";
 import { sum } from "./sum";
 import { LOOSE_FIT, type TypedWord, typedWordsOf } from "./typed-words";
 import { FILLER_WORDS } from "./word-lists";
-import { isNumber, withoutMeasures } from "./words";
-
-/** More than any name has. It bounds the work that a pasted paragraph can cause. */
-const MAX_TYPED_CHARACTERS = 200;
+import { isNumber } from "./words";
 
 /** Entries are found by the rarest words typed, the best known first. One word may be initials or a stray. */
 const WORDS_LOOKED_UP = 2;
-const MAX_ENTRIES_PER_WORD = 100;
+const MAX_ENTRIES_PER_WORD = 150;
 
 /** Low enough that a brand with an unknown age or year still offers its range. */
 const MIN_NAME_FIT = 0.4;
@@ -34,18 +31,10 @@ interface NameFit {
 }
 
 /** Sure only of a catalog name itself, or of the one entry that has just the same words. */
-export function matchName(
-  index: CatalogIndex,
-  typedName: string,
-): SpiritMatch[] {
-  const name = withoutMeasures(typedName.slice(0, MAX_TYPED_CHARACTERS));
-  const exact = [typedName, name]
-    .map(index.entriesCalled)
-    .find(({ length }) => length > 0);
-  if (exact)
-    return exact
-      .slice(0, MAX_CANDIDATES)
-      .map(({ id }) => ({ spiritId: id, confidence: 1 }));
+export function matchName(index: CatalogIndex, name: string): SpiritMatch[] {
+  const exact = index.entriesCalled(name).slice(0, MAX_CANDIDATES);
+  if (exact.length > 0)
+    return exact.map(({ id }) => ({ spiritId: id, confidence: 1 }));
 
   const typed = typedWordsOf(index, name);
   const ranked = likelyEntries(index, typed)

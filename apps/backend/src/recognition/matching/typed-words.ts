@@ -1,13 +1,25 @@
 import type { CatalogIndex } from "./catalog-index";
 import { sightingsAt, spellingsStartingWith } from "./vocabulary";
 import { LINKING_WORDS } from "./word-lists";
-import { isNumber, spellingsOf, wordFor } from "./words";
+import {
+  isNumber,
+  spellingsOf,
+  strengthWordIn,
+  withoutMeasures,
+  wordFor,
+} from "./words";
+
+/** More than any name has. It bounds the work that a pasted paragraph can cause. */
+const MAX_TYPED_CHARACTERS = 200;
+
+/** Strengths differ by market, so another one is a reason to ask and little more. */
+const STRENGTH_WEIGHT = 1;
 
 /** "Bunna" may be Bunnahabhain, but two letters begin too many words. */
 const MIN_LOOSE_LETTERS = 3;
 
-/** A word that more than one spirit in fifty has, such as "cask", is typed as it is meant. */
-const MIN_MISSPELT_RARITY = 4;
+/** A word that dozens of spirits have, such as "cask", is typed as it is meant. */
+const MIN_MISSPELT_RARITY = 6;
 
 /** How well a word is meant when it is cut short, run together, or has one slip. Exact is 1. */
 export const LOOSE_FIT = 0.75;
@@ -21,9 +33,10 @@ export interface TypedWord {
 }
 
 export function typedWordsOf(index: CatalogIndex, name: string): TypedWord[] {
-  const spellings = spellingsOf(name);
-
-  return spellings.map((spelling, position) => {
+  const spellings = spellingsOf(
+    withoutMeasures(name.slice(0, MAX_TYPED_CHARACTERS)),
+  );
+  const typed = spellings.map((spelling, position) => {
     const word = wordFor(spelling);
     const meanings = looseMeanings(index, spelling).set(word, 1);
     // "Glen Dronach" is GlenDronach.
@@ -39,6 +52,14 @@ export function typedWordsOf(index: CatalogIndex, name: string): TypedWord[] {
       meanings,
     };
   });
+
+  const strength = strengthWordIn(name);
+  return strength
+    ? [
+        ...typed,
+        { word: strength, weight: STRENGTH_WEIGHT, meanings: new Map() },
+      ]
+    : typed;
 }
 
 function looseMeanings(

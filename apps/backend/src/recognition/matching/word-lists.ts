@@ -25,6 +25,8 @@ export const SYNONYMS = new Map([
     flavored: "flavoured",
     saint: "st",
     mt: "mount",
+    // Renamed in 2024. Bottles and lists with the old name are still about.
+    plantation: "planteray",
   }),
 ]);
 

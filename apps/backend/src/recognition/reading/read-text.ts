@@ -17,7 +17,7 @@ interface Look {
 }
 
 /** Enough for the brand, the expression and the kind, which are the largest text. */
-const GLANCE = { textLength: 24, widening: 1 };
+const GLANCE = { textLength: 22, widening: 1 };
 
 /** Reading more than this adds only small print. */
 const CLOSER_LOOK = { textLength: 32, widening: 1.2 };
