@@ -32,7 +32,9 @@ interface BrandedName {
 /** Finds a name's brand, however it is spaced, and makes it the first word. */
 export function findBrand(words: Word[]): BrandedName {
   return (
-    leadingBrand(words) ?? brandAfterLeadIn(words) ?? { brand: null, words }
+    leadingBrand(words) ??
+    brandAfterLeadIn(words) ??
+    trailingBrand(words) ?? { brand: null, words }
   );
 }
 
@@ -45,11 +47,25 @@ function brandAfterLeadIn(words: Word[]): BrandedName | null {
 
   for (let start = 1; start < words.length; start++) {
     const found = leadingBrand(words.slice(start));
-    if (found)
+    // Further in, a tequila brand such as Siempre is too often just a word.
+    if (found && (start === 1 || found.brand?.kind?.type !== "tequila"))
       return {
         ...found,
         words: found.words.toSpliced(1, 0, ...words.slice(0, start)),
       };
+  }
+  return null;
+}
+
+/** "Blackberry - Marie Brizard". A one-word brand here is too often just a word, and a whisky's a cask. */
+function trailingBrand(words: Word[]): BrandedName | null {
+  for (let start = 1; start < words.length - 1; start++) {
+    const found = leadingBrand(words.slice(start));
+    const isWhisky = ["whisky", "bourbon"].includes(
+      found?.brand?.kind?.type ?? "whisky",
+    );
+    if (found?.words.length === 1 && !isWhisky)
+      return { ...found, words: [...found.words, ...words.slice(0, start)] };
   }
   return null;
 }

@@ -36,6 +36,7 @@ const COMES_WITH =
 /** "3X20CL", "6-50ML". */
 const SEVERAL_BOTTLES = /\b\d+ ?x ?\d+ ?(cl|ml)|\b\d{1,2}[-/]\d+ ?ml/i;
 
+const LONGEST_NAME = 150;
 const WEAKEST_SPIRIT_ABV = 11;
 const FULL_STRENGTH_ABV = 39;
 
@@ -51,7 +52,9 @@ export function reasonToDrop(
   if (isWeak(row) && hasPhrase(name, OTHER_DRINKS)) return "not a spirit";
   if (hasPhrase(name, RANGES) && !row.bottleMl)
     return "names only a brand or range";
-  return name.length === 0 ? "name cannot be read" : null;
+  return name.length === 0 || row.name.length > LONGEST_NAME
+    ? "name cannot be read"
+    : null;
 }
 
 function isMixedDrink(row: ListRow, name: Word[], shelf: Word[]): boolean {

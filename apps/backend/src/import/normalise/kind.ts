@@ -1,15 +1,18 @@
 import type { SpiritFacts } from "@copita/validators/spirit";
-import { CASK_WORDS } from "../tables/comparison";
+import { FLAVOURS } from "../tables/flavours";
 import { type Kind, KIND_HINTS, KIND_WORDS, SHELVES } from "../tables/kinds";
 import { list } from "../tables/list";
+import { withoutCasks } from "./casks";
+import { familyOf, isSpecific, nounOf } from "./families";
 import { joinTerms } from "./name";
 import { hasPhrase, phraseSet } from "./phrases";
-import { keySet, type Word } from "./words";
+import { keySet, toWords, type Word } from "./words";
 
 const UNKNOWN_KIND: Kind = { type: "other" };
 
 const LIQUEUR: Kind = { type: "other", style: "liqueur" };
 const STRONGEST_CREAM_ABV = 22;
+const FULL_STRENGTH_ABV = 40;
 
 const toKeys = ([kind, words]: [Kind, string]) => ({
   kind,
@@ -21,42 +24,12 @@ const SHELVED = SHELVES.map(([kind, names]) => ({
   kind,
   names: phraseSet(list(names)),
 }));
-const CASKS = keySet(CASK_WORDS);
-const CASK_LEAD_INS = keySet(["in", "ex", "with", "au"]);
-
-/** Lists often shelve the kinds on the left under the wider ones on the right. */
-const FAMILIES: Partial<Record<string, string>> = {
-  bourbon: "whisky",
-  mezcal: "tequila",
-  "agave spirit": "tequila",
-  cachaça: "rum",
-  genever: "gin",
-  cognac: "brandy",
-  armagnac: "brandy",
-  calvados: "brandy",
-  grappa: "brandy",
-  pisco: "brandy",
-  "apple brandy": "brandy",
-  "fruit brandy": "brandy",
-};
-
-/** "bourbon", "gin", "armagnac" or "liqueur". It is "other" only when nothing is known. */
-export function nounOf({ type, style }: Kind): string {
-  return type === "other" ? (style ?? type) : type;
-}
-
-export function familyOf(kind: Kind): string {
-  return FAMILIES[nounOf(kind)] ?? nounOf(kind);
-}
-
-/** Whether it says more than its family does, as rye does of whisky. */
-export function isSpecific(kind: Kind): boolean {
-  return (kind.style ?? kind.type) !== familyOf(kind);
-}
+const FLAVOUR_KEYS = keySet(FLAVOURS);
 
 export function kindOfShelf(shelf: Word[]): Kind | undefined {
   const known = SHELVED.find(({ names }) => hasPhrase(shelf, names));
-  return known?.kind ?? kindsIn(joinTerms(shelf), NAMED)[0];
+  if (known) return nounOf(known.kind) === "other" ? undefined : known.kind;
+  return kindsIn(joinTerms(shelf), NAMED)[0];
 }
 
 export function kindOfFacts({
@@ -79,42 +52,70 @@ interface Clues {
 /** A name is believed before a shelf or a brand, which can still narrow it within its family. */
 export function classify(
   words: Word[],
-  { shelved, branded, abvPct }: Clues,
+  clues: Clues,
 ): { kind: Kind; isKindNamed: boolean } {
-  const isCream =
-    (abvPct ?? 0) <= STRONGEST_CREAM_ABV &&
-    words.some(({ key }) => key === "cream");
-  if (isCream) return { kind: LIQUEUR, isKindNamed: true };
-
   const named = kindsIn(withoutCasks(words), NAMED);
-  const shelf = shelved && nounOf(shelved) !== "other" ? shelved : undefined;
-  // "Glenmorangie Cognac" only names its cask, though a malt distillery may also make a gin.
-  const isMalt =
-    branded?.style === "single malt" &&
-    ["brandy", "rum", "tequila"].includes(
-      familyOf(named[0] ?? shelf ?? branded),
-    ) &&
-    !(named[0] && shelf && familyOf(named[0]) === familyOf(shelf));
-  const broad = isMalt
-    ? branded
-    : (named[0] ??
-      shelf ??
-      branded ??
-      kindsIn(words, HINTED)[0] ??
-      UNKNOWN_KIND);
-  const narrow = [...named, branded, shelf].find(
+  const { shelved, branded } = clues;
+  const likeliest = named[0] ?? shelved ?? branded ?? guessKind(words, clues);
+  if (isSweetened(likeliest, words, clues))
+    return { kind: LIQUEUR, isKindNamed: true };
+
+  const broad =
+    branded && onlyNamesCask(likeliest, named, clues) ? branded : likeliest;
+  const narrow = [...named, branded, shelved].find(
     (kind) => kind && isSpecific(kind) && familyOf(kind) === familyOf(broad),
   );
   return { kind: narrow ?? broad, isKindNamed: named.length > 0 };
 }
 
-/** Leaves out the rum of "Rum Cask" and the cognac of "Finished in Cognac". */
-export function withoutCasks(words: Word[]): Word[] {
-  return words.filter(
-    (_, index) =>
-      !CASKS.has(words[index + 1]?.key ?? "") &&
-      !CASK_LEAD_INS.has(words[index - 1]?.key ?? ""),
+/** A "Bourbon Cream" or a 35% "Cognac à l'Orange" is a liqueur. */
+function isSweetened(
+  { type }: Kind,
+  words: Word[],
+  { abvPct }: Clues,
+): boolean {
+  if (
+    words.some(({ key }) => key === "cream") &&
+    (abvPct ?? 0) <= STRONGEST_CREAM_ABV
+  )
+    return true;
+  return (
+    type === "cognac" &&
+    (abvPct ?? FULL_STRENGTH_ABV) < FULL_STRENGTH_ABV &&
+    hasFlavour(words)
   );
+}
+
+/** A maker of malt or rum is taken to make cognac and the like only if both name and shelf say so. */
+function onlyNamesCask(
+  kind: Kind,
+  named: Kind[],
+  { branded, shelved }: Clues,
+): boolean {
+  const finishesInCasks =
+    branded?.style === "single malt" || branded?.type === "rum";
+  const isConfirmed =
+    named.length > 0 && shelved && familyOf(shelved) === familyOf(kind);
+  return (
+    finishesInCasks &&
+    ["brandy", "rum", "tequila"].includes(familyOf(kind)) &&
+    !isConfirmed
+  );
+}
+
+function guessKind(words: Word[], { abvPct }: Clues): Kind {
+  const [inBrand] = kindsIn(toWords(words[0]?.text ?? ""), NAMED);
+  const isWeakAndFlavoured =
+    (abvPct ?? FULL_STRENGTH_ABV) <= STRONGEST_CREAM_ABV && hasFlavour(words);
+  return (
+    inBrand ??
+    kindsIn(words, HINTED)[0] ??
+    (isWeakAndFlavoured ? LIQUEUR : UNKNOWN_KIND)
+  );
+}
+
+function hasFlavour(words: Word[]): boolean {
+  return words.some(({ key }) => FLAVOUR_KEYS.has(key));
 }
 
 function kindsIn(words: Word[], table: typeof NAMED): Kind[] {

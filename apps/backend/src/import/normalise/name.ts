@@ -33,10 +33,14 @@ const FORMER_NAME = /^\s*(was|formerly|aka)\b/i;
 const BOTTLE_SIZE =
   /(?<![\d.])(\d+ ?(ml|cl)|(1|3|\d?[.,]\d+) ?(l|lt|ltr|liter)|1\.75|750|375)\b/gi;
 const BOTTLE_SHAPE = / (round|square|(?<!to )glass)( giftbox| pet| mini)?\s*$/i;
+const MONTHS_AND_DAYS = /\b\d+ ?MOS? \d+ ?DAYS?\b/gi;
+/** "L ARTISAN", "D ORO". */
+const LOST_APOSTROPHE = /(?<=^|\w\w )([DL]) (?=[AEIOU]\w)/g;
 const PERCENTAGE = /\b\d+([.,]\d+)? ?%( ?(abv|vol|alc)\b)?/gi;
 const NUMBER_SIGN = /(#|\bn[or°º]\.?) ?(?=\d)/gi;
 const PROOF_SIGN = /(?<= )(\d{2,3}(?:\.\d)?)(?:P\b|°)/g;
-const NUMBER_THEN_UNIT = /(\d)(y|yo|yrs?|years?|pf|prf|proof|pks?|pack)\b/gi;
+const NUMBER_THEN_UNIT =
+  /(\d)(y|yo|ys|yr[sd]?|years?|pf|prf|proof|pks?|pack)\b/gi;
 const WORD_THEN_NUMBER = /(\p{Letter}{4,})(\d)/gu;
 const STOP_THEN_WORD = /\.(\p{Letter}{3,})/gu;
 /** "V S O P", "E H Taylor". */
@@ -56,6 +60,8 @@ export function readName(listed: string): Word[] {
     .replace(BOTTLE_SHAPE, "")
     .replace(/ LE( 20\d\d)?\s*$/, " Limited Edition$1")
     .replace(PERCENTAGE, " ")
+    .replace(MONTHS_AND_DAYS, " ")
+    .replace(LOST_APOSTROPHE, "$1'")
     .replace(NUMBER_SIGN, " No. ")
     .replace(PROOF_SIGN, "$1 proof")
     .replace(NUMBER_THEN_UNIT, "$1 $2")

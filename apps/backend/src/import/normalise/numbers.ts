@@ -5,7 +5,7 @@ import { toWord, type Word } from "./words";
 const YEARS = toWord("Year");
 const YEAR_WORDINGS = phraseBook(
   list(`
-    year, years, yr, yrs, yo, ans, años, år, anni
+    year, years, yr, yrs, yrd, ys, yo, ans, años, år, anni
     year old, years old, yr old, yrs old, ans d'age, years of age
   `).map((wording) => [wording, [YEARS]]),
 );

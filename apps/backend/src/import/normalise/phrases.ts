@@ -6,7 +6,7 @@ interface Phrase<Meaning> {
 }
 
 /** Phrases by their first word, longest first. */
-export type PhraseBook<Meaning> = Map<string, Phrase<Meaning>[]>;
+type PhraseBook<Meaning> = Map<string, Phrase<Meaning>[]>;
 
 export function phraseBook<Meaning>(
   entries: [phrase: string, meaning: Meaning][],

@@ -8,6 +8,7 @@ const RARE_USES = 3;
 const LONGEST_INITIALS = 4;
 /** Shorter words are often one letter apart, as "Spiked" and "Spiced" are. */
 const DISTINCTIVE_LENGTH = 7;
+const UNMISTAKABLE_LENGTH = 11;
 
 /** Finishes a name that was cut to fit its column. A short stump that nothing explains is left off. */
 export function completeCutName(words: Word[], vocabulary: Vocabulary): Word[] {
@@ -112,7 +113,10 @@ export function correctTypos(words: Word[], vocabulary: Vocabulary): Word[] {
     likelier(word, vocabulary.knownWordsLike(word)).find(
       (meant) =>
         word.key.length >= DISTINCTIVE_LENGTH &&
-        vocabulary.uses(meant) >= 2 * EVERYDAY_USES,
+        vocabulary.uses(meant) >=
+          (word.key.length >= UNMISTAKABLE_LENGTH
+            ? 2 * RARE_USES
+            : 2 * EVERYDAY_USES),
     ) ??
     word;
   return [brand, ...words.slice(1).map(correct)];

@@ -30,7 +30,11 @@ export function believableAbv(
 ): number | null {
   if (abvPct === null || abvPct > STRONGEST_ABV) return null;
   if (abvPct <= USUAL_ABV && isCaskStrength(words)) return null;
-  if (kind.type === "other") return abvPct;
+  if (
+    kind.type === "other" &&
+    !["armagnac", "calvados", "grappa", "pisco"].includes(style ?? "")
+  )
+    return abvPct;
   if (
     abvPct > STRONGEST_AGED_ABV &&
     kind.type !== "vodka" &&

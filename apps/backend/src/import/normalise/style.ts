@@ -5,7 +5,8 @@ import {
   STYLE_RULES,
   type StyleRule,
 } from "../tables/styles";
-import { nounOf, withoutCasks } from "./kind";
+import { withoutCasks } from "./casks";
+import { nounOf } from "./families";
 import { ageOf } from "./numbers";
 import { keySet, type Word } from "./words";
 

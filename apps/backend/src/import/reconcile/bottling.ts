@@ -1,4 +1,4 @@
-import { familyOf, isSpecific, nounOf } from "../normalise/kind";
+import { familyOf, isSpecific, nounOf } from "../normalise/families";
 import type { Listing } from "../normalise/listing";
 import type { Kind } from "../tables/kinds";
 import { commonest } from "../tally";

@@ -1,5 +1,6 @@
 import { capitalise } from "@copita/common/wording";
-import { nounOf } from "../normalise/kind";
+import type { Brand } from "../normalise/brands";
+import { nounOf } from "../normalise/families";
 import type { Listing } from "../normalise/listing";
 import { phraseBook, replacePhrases } from "../normalise/phrases";
 import { keySet, textOf, toWord, toWords, type Word } from "../normalise/words";
@@ -66,36 +67,45 @@ function meritOf(listing: Listing, alike: Listing[]): number {
 }
 
 function tidy({ words, brand }: Listing): Word[] {
-  const isScotchMalt =
-    brand?.kind?.style === "single malt" &&
-    brand.country === "GB" &&
-    words.slice(1).some(({ key }) => !SCOTCH_WORDS.has(key));
-  const brandKeys = toWords(brand?.word.text ?? "").map(({ key }) => key);
-  const tidied = replacePhrases(words, SHORTER_WORDINGS).filter(
-    ({ key }, index, all) => {
-      const isSuffix =
-        brand &&
-        index === 1 &&
-        SUFFIXES.has(key) &&
-        !["of", "edition", "series"].includes(all[2]?.key ?? "of");
-      // A brand may repeat itself, as Ancient Ancient Age does.
-      const isRepeat =
-        index > 1 &&
-        key.length > 3 &&
-        all.findIndex((word) => word.key === key) < index;
-      const repeatsBrand =
-        index > 0 && key.length > 3 && brandKeys.includes(key);
-      return (
-        !isSuffix &&
-        !isRepeat &&
-        !repeatsBrand &&
-        !(isScotchMalt && SCOTCH_WORDS.has(key))
-      );
-    },
+  const shortened = withoutRepeats(replacePhrases(words, SHORTER_WORDINGS));
+  return withoutLooseEnd(
+    brand
+      ? [brand.word, ...withoutWhatBrandSays(shortened.slice(1), brand)]
+      : shortened,
   );
-  return tidied.slice(
+}
+
+function withoutRepeats(words: Word[]): Word[] {
+  // A brand may repeat itself, as Bora Bora does.
+  return words.filter(
+    ({ key }, index) =>
+      index < 2 ||
+      key.length <= 3 ||
+      words.findIndex((word) => word.key === key) === index,
+  );
+}
+
+function withoutWhatBrandSays(expression: Word[], brand: Brand): Word[] {
+  const [first, second] = expression;
+  const hasSuffix =
+    first &&
+    second &&
+    SUFFIXES.has(first.key) &&
+    !["of", "edition", "series"].includes(second.key);
+  const brandKeys = toWords(brand.word.text).map(({ key }) => key);
+  const words = expression
+    .slice(hasSuffix ? 1 : 0)
+    .filter(({ key }) => key.length <= 3 || !brandKeys.includes(key));
+
+  const isScotchMalt =
+    brand.kind?.style === "single malt" && brand.country === "GB";
+  const particular = words.filter(({ key }) => !SCOTCH_WORDS.has(key));
+  return isScotchMalt && particular.length > 0 ? particular : words;
+}
+
+function withoutLooseEnd(words: Word[]): Word[] {
+  return words.slice(
     0,
-    tidied.findLastIndex(({ key }, index) => index === 0 || !LOOSE.has(key)) +
-      1,
+    words.findLastIndex(({ key }, index) => index === 0 || !LOOSE.has(key)) + 1,
   );
 }

@@ -1,28 +1,19 @@
-import { familyOf } from "../normalise/kind";
-import { hasDigit } from "../normalise/words";
 import { isCareless } from "../sources/publishers";
 import { groupBy } from "../tally";
-import {
-  type Bottling,
-  hasKnownBrand,
-  hasOwnName,
-  isBare,
-  listCount,
-} from "./bottling";
-import { isFlavour, marksExpression, marksVariety } from "./name-keys";
-import { compareNames, differOnlyByOmission, namesClash } from "./resemblance";
+import { type Bottling, isBare, listCount } from "./bottling";
+import { lookalikesOf } from "./lookalikes";
+import { differOnlyByOmission } from "./resemblance";
 import {
   differOnlyByMarket,
   factsMatch,
   shareAList,
   soldSideBySide,
+  strengthGap,
 } from "./sameness";
 
 /** A name that more lists than this agree on is a bottle of its own. */
 const MOST_LISTS = 2;
-const SMALL_RANGE = 4;
 const NEARBY_ABV = 5;
-const FULL_STRENGTH_ABV = 37.5;
 
 /**
  * Bottlings that may well be a better known one, but not surely enough to join it.
@@ -45,17 +36,10 @@ export function findDoubtful(
 
   const doubtful = new Set<Bottling>();
   for (const { bottling } of weakestFirst) {
-    const relatives = (byWord.get(bottling.fullestName[0] ?? "") ?? []).filter(
-      (other) =>
-        other !== bottling &&
-        !doubtful.has(other) &&
-        shareABrand(bottling, other),
+    const others = (byWord.get(bottling.fullestName[0] ?? "") ?? []).filter(
+      (other) => other !== bottling && !doubtful.has(other),
     );
-    const lookalikes = relatives.filter(
-      (other) =>
-        addsLittleTo(bottling, other, relatives) &&
-        !namesClash(bottling, other),
-    );
+    const lookalikes = lookalikesOf(bottling, others);
     const isDoubtful = hasBarcode(bottling)
       ? isLikelyOneOf(bottling, lookalikes)
       : isPossiblyOneOf(bottling, lookalikes);
@@ -99,66 +83,11 @@ function isPossiblyOneOf(bottling: Bottling, lookalikes: Bottling[]): boolean {
         isBare(bottling) ? bottling : { ...bottling, listings },
         other,
       );
-    const gap = Math.abs((bottling.abvPct ?? 0) - (other.abvPct ?? 0));
+
     return (
-      gap <= NEARBY_ABV &&
+      strengthGap(bottling, other) <= NEARBY_ABV &&
       differOnlyByMarket(bottling, other) &&
       !shareAList(bottling, other)
     );
   });
-}
-
-function shareABrand(bottling: Bottling, other: Bottling): boolean {
-  const shared = bottling.fullestName.filter((word) =>
-    other.fullestName.includes(word),
-  );
-  if (shared.length === 1)
-    return (
-      hasKnownBrand(bottling) === hasKnownBrand(other) &&
-      shared[0] === other.fullestName[0]
-    );
-  return (
-    shared.includes(other.fullestName[0] ?? "") ||
-    (shared.length === bottling.fullestName.length &&
-      !marksExpression(shared[0] ?? ""))
-  );
-}
-
-function addsLittleTo(
-  bottling: Bottling,
-  other: Bottling,
-  relatives: Bottling[],
-): boolean {
-  const { shared, onlyOurs, onlyTheirs } = compareNames(bottling, other);
-  if (onlyOurs.length === 0) return couldLeaveOff(bottling, onlyTheirs);
-  if (
-    onlyTheirs.length > 0 ||
-    onlyOurs.some((word) => marksVariety(word) || hasDigit(word))
-  )
-    return false;
-
-  // A list with one bottle of a small range nearly always has the one that other lists have.
-  const range = relatives.filter(
-    ({ kind }) => familyOf(kind) === familyOf(bottling.kind),
-  );
-  if (
-    range.length < SMALL_RANGE &&
-    !range.some((relative) => shareAList(bottling, relative))
-  )
-    return true;
-  return (
-    !onlyOurs.some(marksExpression) &&
-    !isBare(other) &&
-    shared.length >= onlyOurs.length
-  );
-}
-
-function couldLeaveOff(bottling: Bottling, words: string[]): boolean {
-  if (!isBare(bottling))
-    return hasOwnName(bottling) || !words.some(marksVariety);
-  // A plain vodka is a bottle of its own beside its flavours, but there is no plain liqueur.
-  const isPlainSpirit =
-    bottling.kind.type !== "other" &&
-    (bottling.abvPct ?? 0) >= FULL_STRENGTH_ABV;
-  return !(isPlainSpirit && words.some(isFlavour));
 }

@@ -1,4 +1,4 @@
-import { nounOf } from "../normalise/kind";
+import { nounOf } from "../normalise/families";
 import type { Listing } from "../normalise/listing";
 import { textOf } from "../normalise/words";
 import { groupBy } from "../tally";

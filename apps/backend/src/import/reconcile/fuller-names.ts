@@ -81,6 +81,7 @@ function indexNames(bottlings: Bottling[]): (short: Bottling) => FullerName[] {
 }
 
 function couldBe(short: Bottling, fuller: FullerName): boolean {
+  if (short.abvPct === null) return false;
   const { bottling } = fuller;
   const leftOff = wordsLeftOff(short, fuller);
   if (leftOff.length > MOST_WORDS_LEFT_OFF || leftOff.some(marksExpression))
@@ -98,7 +99,7 @@ function couldBe(short: Bottling, fuller: FullerName): boolean {
       shareUnusualStrength &&
       differOnlyByOmission(bottling, short)
     );
-  return isAsWellKnown || leftOff.length === 0;
+  return leftOff.length === 0 || (isAsWellKnown && !hasKnownBrand(short));
 }
 
 /** An age does not count, and nor does a word that only repeats it. */

@@ -1,7 +1,13 @@
-import { withoutCasks } from "../normalise/kind";
+import { withoutCasks } from "../normalise/casks";
 import type { Listing } from "../normalise/listing";
 import { proofWordOf } from "../normalise/numbers";
-import { hasDigit, keyOf, keySet } from "../normalise/words";
+import {
+  hasDigit,
+  keyOf,
+  keySet,
+  toWords,
+  type Word,
+} from "../normalise/words";
 import {
   ALTERNATIVE_WORDS,
   DESCRIPTIVE_WORDS,
@@ -35,20 +41,28 @@ const CASK_SPIRITS = keySet(
 );
 
 /** The words of a name that can tell one bottle from another, without its proof. */
-export function tellingWords({ words, abvPct, kind }: Listing): string[] {
-  const proof = proofWordOf(words, abvPct);
+export function tellingWords(listing: Listing): string[] {
+  const { words, abvPct, kind } = listing;
+  const ignored = [proofWordOf(words, abvPct), ...producerWordsIn(listing)];
   const outsideCasks = withoutCasks(words);
+  const isFiller = (word: Word): boolean =>
+    FILLER.has(word.key) &&
+    (!CASK_SPIRITS.has(word.key) || outsideCasks.includes(word));
   const telling = words.filter(
-    (word) =>
-      word !== proof &&
-      (!FILLER.has(word.key) ||
-        (CASK_SPIRITS.has(word.key) && !outsideCasks.includes(word))),
+    (word) => !ignored.includes(word) && !isFiller(word),
   );
   return [
     ...new Set(
       telling.map(({ key }) => canonical(isUnaged(key, kind) ? "blanco" : key)),
     ),
   ];
+}
+
+/** The "Hunter Laing" of "Scarabus Hunter Laing". */
+function producerWordsIn({ words, brand }: Listing): Word[] {
+  const parts = toWords(brand?.producer ?? "").map(({ key }) => key);
+  const found = words.slice(1).filter(({ key }) => parts.includes(key));
+  return found.length === parts.length ? found : [];
 }
 
 /** The first word is the brand's, so it always counts. */

@@ -1,5 +1,5 @@
 import type { SpiritFacts } from "@copita/validators/spirit";
-import { familyOf } from "../normalise/kind";
+import { familyOf } from "../normalise/families";
 import type { Listing } from "../normalise/listing";
 import { whiskyOriginIn } from "../normalise/origin";
 import { LEGAL_ORIGINS, type Origin } from "../tables/places";

@@ -1,5 +1,5 @@
 import { groupBy } from "../tally";
-import { familyOf } from "../normalise/kind";
+import { familyOf } from "../normalise/families";
 import type { Bottling } from "./bottling";
 import type { Description } from "./describe";
 import { marksExpression } from "./name-keys";

@@ -1,4 +1,4 @@
-import { familyOf, isSpecific, nounOf } from "../normalise/kind";
+import { familyOf, isSpecific, nounOf } from "../normalise/families";
 import { isYear, proofWordOf } from "../normalise/numbers";
 import { isCaskStrength } from "../normalise/strength";
 import { isCareless } from "../sources/publishers";
@@ -33,6 +33,14 @@ function strengthsMatch(a: Bottling, b: Bottling): boolean {
 function kindsFit(a: Bottling, b: Bottling): boolean {
   const families = [familyOf(a.kind), familyOf(b.kind)];
   if (nounOf(a.kind) === nounOf(b.kind) || families.includes("other"))
+    return true;
+  const shareUnusualStrength =
+    a.abvPct === b.abvPct && isUnusualStrength(a.abvPct);
+  if (
+    families[0] === families[1] &&
+    shareUnusualStrength &&
+    !(isSpecific(a.kind) && isSpecific(b.kind))
+  )
     return true;
   if (soldSideBySide(a, b)) return false;
   if (families[0] === families[1]) return [a, b].some(couldBeNarrower);
@@ -82,15 +90,33 @@ export function isUnusualStrength(abvPct: number | null): boolean {
 
 /** For two bottlings of one name and different strengths. */
 export function differOnlyByMarket(a: Bottling, b: Bottling): boolean {
-  const isAnyGapLikely = b.listings.every(
-    ({ words, source }) => isCaskStrength(words) || source === "iowa",
-  );
+  const areOneKind =
+    nounOf(a.kind) === nounOf(b.kind) ||
+    (familyOf(a.kind) === familyOf(b.kind) &&
+      !(a.isKindNamed && b.isKindNamed));
   return (
-    familyOf(a.kind) === familyOf(b.kind) &&
-    (nounOf(a.kind) === nounOf(b.kind) || !a.isKindNamed || !b.isKindNamed) &&
-    (isAnyGapLikely ||
-      Math.abs((a.abvPct ?? 0) - (b.abvPct ?? 0)) <= BETWEEN_MARKETS_ABV) &&
+    areOneKind &&
+    (strengthGap(a, b) <= BETWEEN_MARKETS_ABV ||
+      hasNoFixedStrength(a) ||
+      hasUnsureStrength(b)) &&
     ![a, b].some((bottling) => isNamedForProof(bottling) || isVintage(bottling))
+  );
+}
+
+export function strengthGap(a: Bottling, b: Bottling): number {
+  return Math.abs((a.abvPct ?? 0) - (b.abvPct ?? 0));
+}
+
+/** A starter bottle's strength is left out where it varies. */
+function hasNoFixedStrength({ listings }: Bottling): boolean {
+  return listings.some(
+    ({ source, abvPct }) => source === "catalog" && abvPct === null,
+  );
+}
+
+function hasUnsureStrength({ listings }: Bottling): boolean {
+  return listings.every(
+    ({ words, source }) => isCaskStrength(words) || source === "iowa",
   );
 }
 

@@ -1,3 +1,4 @@
+import { foldText } from "@copita/common/fold";
 import type { ListRow } from "./list-row";
 import { readBottleMl, readNumber } from "./measures";
 import { readCsv } from "./table";
@@ -23,7 +24,7 @@ export function readBritishColumbia(file: Uint8Array): ListRow[] {
     name: cell("name").replace(/^\W*REPACK\W*/, ""),
     isCut: cell("name").length === NAME_LENGTH,
     category: `${cell("aisle")} ${cell("category")}`,
-    isOtherDrink: cell("department").toLowerCase() !== "spirits",
+    isOtherDrink: foldText(cell("department")) !== "spirits",
     isPack: Number(cell("containers")) > 1,
     abvPct: readNumber(cell("abv")),
     country: cell("country"),

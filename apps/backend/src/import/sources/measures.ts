@@ -16,7 +16,7 @@ export function abvOfProof(text: string): number | null {
 /** Reads "750 ML", "70cl" or "1,75 L". */
 export function readBottleMl(text: string): number | null {
   const [, amount = "", unit = ""] =
-    /([\d.,]+)\s*(ml|cl|l)/.exec(text.toLowerCase()) ?? [];
+    /(?<![\d.,+-])([\d.,]+)\s*(ml|cl|l)/.exec(text.toLowerCase()) ?? [];
   const ml = Math.round((readNumber(amount) ?? 0) * (ML_PER_UNIT[unit] ?? 0));
   return ml > 0 && ml <= LARGEST_BOTTLE_ML ? ml : null;
 }

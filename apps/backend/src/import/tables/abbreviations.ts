@@ -7,7 +7,8 @@ export const ABBREVIATIONS: Record<string, string> = {
   Brandy: "brndy, brdy",
   Cognac: "cgnac, cog",
   Cristalino: "crist, cristalno, crystalino",
-  "Extra Añejo": "ex anejo, x anejo, xtra anejo, ext anejo, xa, extra anej",
+  "Extra Añejo":
+    "extra enejo, ex anejo, x anejo, xtra anejo, ext anejo, xa, extra anej",
   "Kentucky Straight Bourbon":
     "ksbw, ksb, ky sb, ky sbw, ky st bbn, ky st bourbon",
   Liqueur: "liq, liquer, liqeur, liqour, liqr, lqr",
@@ -42,7 +43,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   "Bottled in Bond":
     "bib, btl in bond, bottle in bond, btld in bond, bottled and bond",
   Cask: "csk, cas",
-  "Cask Strength": "cs, csk str, cask str, csk st",
+  "Cask Strength": "cs, csk str, cask str, cask st, csk st",
   Double: "dbl, dble",
   Finish: "fin, fnsh, finsh",
   Finished: "fnshd, finishd",
@@ -51,6 +52,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   Sherry: "shry, shrry",
   Single: "sngl, sgl, singel, sngle",
   "Single Barrel": "sb, single barrell, sin brl",
+  "Single Barrel Select": "sbs",
   "Small Batch": "smb, sm batch, sm btch, sml batch, sml btch, sm bch, smbtch",
   Strength: "stgth, strnth, strngt, strgth, strngth, stren, strenght, strg",
   Toasted: "toastd, tstd",
@@ -81,10 +83,12 @@ export const ABBREVIATIONS: Record<string, string> = {
   "Bib & Tucker": "bib & tucker",
   Brothers: "bros",
   Canadian: "cdn, cndn",
+  Glenlivet: "glenlevit",
   "Grande Champagne": "grand champagne, gr champagne",
   Kentucky: "ky",
   Mountain: "mtn",
   "New York": "ny",
+  Pulteney: "pulteny",
   Tennessee: "tn, tenn, tennesse",
 
   // Colours and flavours
@@ -101,6 +105,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   Eggnog: "egg nog",
   Espresso: "expresso",
   Grapefruit: "grpft, grpfrt, grpfruit, grape fruit",
+  Green: "grön",
   Light: "lt",
   Organic: "org, orgnc",
   "Passion Fruit": "passionfruit",
@@ -108,5 +113,5 @@ export const ABBREVIATIONS: Record<string, string> = {
   "Peanut Butter Whiskey": "pb whiskey, pb whisky, pb wsky",
   Peppermint: "pprmnt, pepp",
   Raspberry: "rasb, rasp, rasberry",
-  White: "wht",
+  White: "wht, vit",
 };

@@ -40,10 +40,10 @@ export const OPTIONAL_WORDS = [
     classic, premium, ultra premium, super premium, fine, finest, pure, organic, natural, smooth
     artesanal, traditional, old, aged, matured, cask, wood, small batch, malt, blend, grain
     selection, limited, limited edition, limited release, release, special release, special edition
-    holiday, decanter, sour mash, london, dry, joven, agave, herb, herbal, amaro, aperitivo, aperitif
+    single, vintage, holiday, decanter, sour mash, london, dry, joven, agave, herb, herbal, amaro, aperitivo, aperitif
     barbados, canada, caribbean, england, france, holland, iceland, india, ireland, italy, japan
-    mexico, scotland, uk, wales, colorado, iowa, new york, tennessee, texas, virginia
-    distillers, farm, family, brothers, sons, house
+    jamaica, mexico, scotland, uk, wales, colorado, iowa, new york, tennessee, texas, virginia
+    washington, oaxaca, jerez, distillers, farm, family, brothers, sons, house
   `),
 ];
 
@@ -59,7 +59,7 @@ export const VARIETY_WORDS = list(`
 /** Make another bottle, unless a barcode or a rare strength shows otherwise. */
 export const EXPRESSION_WORDS = list(`
   single barrel, cask strength, full proof, high proof, bottled in bond, overproof
-  navy strength, navy, single, reserve, select, special, private, rare, vintage, batch, double, triple
+  navy strength, reserve, select, special, private, rare, batch, double, triple
   toasted, oak, barrel, peated, smoked, smoky, kosher, anniversary, rye, high rye, extra, ultra
   sherry, port, madeira, wine, px, oloroso, sauternes, mizunara, amburana, rum, cognac, calvados
   grand, platinum, imperial, master, founder, cigar, winter, summer, christmas, pechuga, light
@@ -77,15 +77,18 @@ export const SYNONYMS: Record<string, string> = {
   "bottled in bond": "bonded",
   "cask strength": "barrel strength, barrel proof",
   gold: "oro",
+  mount: "mt",
+  "navy strength": "navy",
   oak: "oaked",
   reserve: "reserva, riserva",
   special: "especial",
   spiced: "spice",
   grand: "gran, grande",
   cacao: "cocoa",
+  coffee: "café",
   cream: "crème",
   px: "pedro ximenez",
-  st: "saint",
+  st: "saint, street",
 
   vs: "very special",
   xo: "extra old",

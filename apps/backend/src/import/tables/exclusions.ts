@@ -19,7 +19,7 @@ export const PRIVATE_BARREL_WORDS = list(`
   single barrel private, single barrel personal, personal collection, personal selection
   hand selected, handpicked, hand picked, by the barrel, bcls, bcl, bcldb, olcc, hy vee, hyvee
   personal, personalized, bc liquor, barrel buy, barrel purchase, barrel selection program, ingredient
-  barrel select program, sazerac barrel select, longhorn steakhouse, top golf,  meijer
+  barrel select program, sazerac barrel, longhorn steakhouse, top golf,  meijer
 `);
 
 /** Enough to show that a bottle holds a mixed drink, whatever its strength. */

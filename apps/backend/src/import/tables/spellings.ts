@@ -15,7 +15,7 @@ export const TERMS = list(`
 
 /** Words that plain title case gets wrong. */
 export const SPELLINGS = list(`
-  VS, VSOP, XO, XXO, VO, VSP, VVS, VVSOP, VEP, PX, XR, XS, OFC, OFTD, IPA, STR, AOC
+  VS, VSOP, XO, XXO, VO, VSP, VVS, VVSOP, VEP, PX, XOP, XR, XS, OFC, OFTD, IPA, STR, AOC
   USA, UK, NYC, BC, TX, PDX, NW, NFL, NBA, NHL, MLB, PGA, UFC, FIFA, USS, BBQ, DIY, LMDW, BCL
   II, III, IV, VI, VII, VIII, IX, XI, XII, XIII, XIV, XV, XVI, XVII, XVIII, XIX, XX, XXI, XXV, XXX
   St., Dr., Mr., Mrs., Mt., Jr., Co., Vol.

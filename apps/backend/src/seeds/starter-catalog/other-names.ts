@@ -33,7 +33,8 @@ Bombay Sapphire | Bombay Sapphire London Dry
 The Botanist Islay Dry Gin | The Botanist
 Branca Menta | Fernet-Branca Menta
 Brugal 1888 | Brugal 1888 Gran Reserva | Brugal 1888 Gran Reserva Familiar
-Bruichladdich The Classic Laddie | Bruichladdich Classic Laddie 10 Year Old | Bruichladdich Classic Laddie Scottish Barley
+Bruichladdich The Classic Laddie | Bruichladdich Classic Laddie 10 Year Old | Bruichladdich Classic Laddie Scottish Barley | Bruichladdich Scottish Barley
+Buchanan's DeLuxe 12 Year Old | Buchanan's DeLuxe
 Bulleit Rye | Bulleit 95 Rye | Bulleit Frontier Rye
 Bumbu The Original | Bumbu Rum | Bumbu Craft Rum
 Bunnahabhain 12 Year Old | Bunnahabhain 12 Year Old Un-Chillfiltered
@@ -46,6 +47,7 @@ Canadian Club 1858 | Canadian Club
 Caorunn | Balmenach Caorunn
 Captain Morgan Original Spiced | Captain Morgan Spiced | Captain Morgan Spiced Gold | Captain Morgan Original Spiced Barrel
 Captain Morgan Private Stock | Captain Morgan Private Stock Spiced
+Cardenal Mendoza Solera Gran Reserva | Cardenal Mendoza
 Chambord | Chambord Black Raspberry
 Crown Royal Deluxe | Crown Royal
 Crown Royal Regal Apple | Crown Royal Apple
@@ -103,7 +105,7 @@ J&B Rare | J&B
 Jack Daniel's Old No. 7 | Jack Daniel's | Jack Daniel's Black Label | Jack Daniel's Old No. 7 Black Label
 Jameson Black Barrel | Jameson Select Reserve Black Barrel | Jameson Select Reserve
 Janneau VSOP | Janneau Grand Armagnac VSOP
-Jim Beam Black | Jim Beam Black Extra Aged
+Jim Beam Black | Jim Beam Black Extra Aged | Jim Beam Black 6 Year Old | Jim Beam Black 8 Year Old
 Jim Beam White Label | Jim Beam
 Johnnie Walker Black Label | Johnnie Walker Black | Johnnie Walker Black Label 12 Year Old | Johnnie Walker Black Icon | Johnnie Walker Black Squid Game
 Johnnie Walker Blue Label | Johnnie Walker Blue
@@ -125,7 +127,10 @@ Lot No. 40 | Corby Lot No. 40 Single Copper Pot Still
 The Macallan 12 Year Old Sherry Oak | The Macallan 12 Year Old Sherry Cask | The Macallan 12 Year Old Sherry Oak Cask | The Macallan 12 Year Old
 The Macallan 18 Year Old Sherry Oak | The Macallan 18 Year Old
 Madre Mezcal Ensamble | Madre Mezcal Red Ensamble
+Malfy Rosa | Malfy Rosa Pink Grapefruit
 Malibu Original | Malibu | Malibu Coconut | Malibu USA
+Martell Cordon Bleu | Martell Cordon Bleu 12
+Martell XO | Martell XO Supreme
 Metaxa 7 Stars | Metaxa 7
 Mezcal Unión Uno | Unión Uno
 Midleton Very Rare | Midleton Very Rare Vintage Release
@@ -148,9 +153,11 @@ Rittenhouse Rye | Rittenhouse Rye Bottled-in-Bond
 Ron Zacapa 23 | Ron Zacapa Centenario 23 | Zacapa 23
 RumChata | RumChata Cream
 Rémy Martin VSOP | Rémy Martin VSOP Mature Cask Finish
+Rémy Martin XO | Rémy Martin XO Excellence
 Sauza Silver | Sauza Hacienda Silver
 Select Aperitivo | Aperitivo Select Nato a Venezia
 Smirnoff No. 21 Vodka | Smirnoff | Smirnoff Red Label
+Smith & Cross | Smith & Cross Navy Strength | Smith & Cross Traditional Jamaica Rum | Smith & Cross Jamaican Rum
 St-Germain | St-Germain Elderflower
 Stolichnaya Vodka | Stoli Vodka | Stoli Premium | Stoli Vodka Ukraine
 Suze | Suze Gentian | Suze Saveur | Suze Saveur d'Autrefois

@@ -9,6 +9,7 @@ export const SCOTCH_BLENDS: BrandGroup[] = [
     madeBy: {
       "Burn Stewart": "Black Bottle, Scottish Leader",
       "Chivas Brothers": "100 Pipers, Chivas Regal, Royal Salute",
+      "Compass Box": "Great King Street",
       Diageo: "Bell's, Old Parr, Vat 69, White Horse",
       "George Ballantine & Son": "Ballantine's",
       "Ian Macleod Distillers": "Isle of Skye",
