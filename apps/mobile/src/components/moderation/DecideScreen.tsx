@@ -7,8 +7,8 @@ import type { SpiritSummary } from "@copita/validators/spirit";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
-import { Card, CardFrame } from "@/components/Card";
-import { MemberLine } from "@/components/gift/MemberLine";
+import { CardFrame } from "@/components/Card";
+import { MemberButton } from "@/components/gift/MemberLine";
 import { Page } from "@/components/Page";
 import { Question } from "@/components/Question";
 import { ReviewPhoto } from "@/components/review/ReviewPhoto";
@@ -128,11 +128,9 @@ function Evidence({
             <Text variant="labelMedium">Barcode {printedBarcode(barcode)}</Text>
           )}
         </SpiritRow>
+        <MemberButton member={author} lead="From" />
       </CardFrame>
-      <Card title="Suggested by">
-        <MemberLine member={author} />
-        {photoUrl && <ReviewPhoto photo={{ url: photoUrl }} />}
-      </Card>
+      {photoUrl && <ReviewPhoto photo={{ url: photoUrl }} />}
     </>
   );
 }

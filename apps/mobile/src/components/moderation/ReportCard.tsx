@@ -1,17 +1,13 @@
 import { countOf } from "@copita/common/wording";
 import type { ReportedCase } from "@copita/validators/moderation";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Banner } from "@/components/Banner";
 import { CardFrame } from "@/components/Card";
-import { MemberLine } from "@/components/gift/MemberLine";
+import { MemberButton } from "@/components/gift/MemberLine";
 import { ReviewOfSpirit } from "@/components/review/ReviewOfSpirit";
 import { REASON_LABELS } from "@/components/safety/reasons";
-import { Tappable } from "@/components/Tappable";
 import { formatDay } from "@/lib/days";
 import { contentOf } from "@/store/reviews/content";
-import { layout } from "@/styles/layout";
 import { ReportRulings } from "./ReportRulings";
 
 export function ReportCard({
@@ -36,14 +32,8 @@ export function ReportCard({
           action={null}
         />
       )}
-      <View style={layout.page}>
-        {member && (
-          <Tappable onPress={() => router.push(`/member/${member.id}`)}>
-            <MemberLine member={member} />
-          </Tappable>
-        )}
-        <ReportRulings reported={reported} />
-      </View>
+      <MemberButton member={member} />
+      <ReportRulings reported={reported} />
     </CardFrame>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { Card } from "@/components/Card";
+import { CardFrame } from "@/components/Card";
 import { Page } from "@/components/Page";
 import { MemberWithAction } from "@/components/safety/MemberWithAction";
 import { Loaded, MessageView } from "@/components/StatusViews";
+import { Heading } from "@/components/Text";
 import {
   useReportedCasesQuery,
   useRuleOnMemberMutation,
@@ -41,17 +42,20 @@ function SuspendedMembers(): ReactElement | null {
   if (members.length === 0) return null;
 
   return (
-    <Card title="Suspended">
-      {members.map((member) => (
-        <MemberWithAction
-          key={member.id}
-          member={member}
-          label="Restore"
-          onPress={() =>
-            ruleOnMember({ id: member.id, ruling: "restore" }).unwrap()
-          }
-        />
-      ))}
-    </Card>
+    <>
+      <Heading>Suspended</Heading>
+      <CardFrame>
+        {members.map((member) => (
+          <MemberWithAction
+            key={member.id}
+            member={member}
+            label="Restore"
+            onPress={() =>
+              ruleOnMember({ id: member.id, ruling: "restore" }).unwrap()
+            }
+          />
+        ))}
+      </CardFrame>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import type { MemberRuling, ReportedCase } from "@copita/validators/moderation";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Question } from "@/components/Question";
 import { useNotice } from "@/contexts/notices";
@@ -9,7 +9,7 @@ import {
   useRuleOnMemberMutation,
   useRuleOnReviewMutation,
 } from "@/lib/api/moderation";
-import { layout } from "@/styles/layout";
+import { layout, SPACE } from "@/styles/layout";
 
 export function ReportRulings({
   reported: { id, review, member },
@@ -38,7 +38,7 @@ export function ReportRulings({
   }
 
   return (
-    <View style={layout.wrappingRow}>
+    <View style={[layout.wrappingRow, styles.rulings]}>
       <Button
         kind="tonal"
         isCompact
@@ -73,3 +73,7 @@ export function ReportRulings({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  rulings: { padding: SPACE.edge, paddingTop: 0 },
+});

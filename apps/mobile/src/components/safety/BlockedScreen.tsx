@@ -1,6 +1,6 @@
 import type { MemberName } from "@copita/validators/user";
 import type { ReactElement } from "react";
-import { Card } from "@/components/Card";
+import { CardFrame } from "@/components/Card";
 import { Page } from "@/components/Page";
 import { Screen } from "@/components/Screen";
 import { Loaded, MessageView } from "@/components/StatusViews";
@@ -34,7 +34,7 @@ function BlockedMembers({ members }: { members: MemberName[] }): ReactElement {
   }
 
   return (
-    <Card>
+    <CardFrame>
       {members.map((member) => (
         <MemberWithAction
           key={member.id}
@@ -45,6 +45,6 @@ function BlockedMembers({ members }: { members: MemberName[] }): ReactElement {
           }
         />
       ))}
-    </Card>
+    </CardFrame>
   );
 }

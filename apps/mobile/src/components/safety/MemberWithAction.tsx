@@ -1,10 +1,10 @@
 import type { MemberName } from "@copita/validators/user";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { MemberLine } from "@/components/gift/MemberLine";
 import { useAttempt } from "@/hooks/use-attempt";
-import { layout } from "@/styles/layout";
+import { layout, SPACE } from "@/styles/layout";
 
 interface MemberWithActionProps {
   member: MemberName;
@@ -20,7 +20,7 @@ export function MemberWithAction({
   const attempt = useAttempt();
 
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.row]}>
       <View style={layout.fill}>
         <MemberLine member={member} />
       </View>
@@ -34,3 +34,5 @@ export function MemberWithAction({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingRight: SPACE.edge } });
