@@ -4,6 +4,7 @@ import { addDays } from "date-fns/addDays";
 import type { Db } from "@/schema/tables";
 import type { Services } from "@/services";
 
+// Counted from the last use, which is noted at most once a day.
 const SESSION_LIFETIME_DAYS = 180;
 
 export interface Caller {
@@ -31,24 +32,43 @@ export async function startSession(
 }
 
 export async function findCaller(
-  { pool, now }: Services,
+  { db, pool, now }: Services,
   token: string,
 ): Promise<Caller | undefined> {
   // Every request runs this. Naming it lets PostgreSQL plan it once per connection.
-  const { rows } = await pool.query<Caller>({
+  const { rows } = await pool.query<Caller & { needsRenewal: boolean }>({
     name: "find-caller",
     text: `
-      SELECT users.id, users.role, sessions."tokenHash"
+      SELECT users.id, users.role, sessions."tokenHash",
+        sessions."expiresAt" - $2::timestamptz < '${SESSION_LIFETIME_DAYS - 1} days' AS "needsRenewal"
       FROM sessions JOIN users ON users.id = sessions."userId"
       WHERE sessions."tokenHash" = $1 AND sessions."expiresAt" > $2
         AND users."suspendedAt" IS NULL AND users."deletionRequestedAt" IS NULL`,
     values: [hashOf(token), now()],
   });
-  return rows[0];
+  const [caller] = rows;
+  if (caller?.needsRenewal) await renewSession(db, caller, now());
+  return caller;
 }
 
 export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {
   await db.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();
+}
+
+export async function endSessionsOf(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom("sessions").where("userId", "=", userId).execute();
+}
+
+async function renewSession(
+  db: Db,
+  { tokenHash }: Caller,
+  now: Date,
+): Promise<void> {
+  await db
+    .updateTable("sessions")
+    .set({ expiresAt: addDays(now, SESSION_LIFETIME_DAYS) })
+    .where("tokenHash", "=", tokenHash)
+    .execute();
 }
 
 function hashOf(token: string): string {

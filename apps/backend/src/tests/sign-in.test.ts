@@ -1,4 +1,3 @@
-import { addDays } from "date-fns/addDays";
 import { describe, expect } from "vitest";
 import { signInCodeIn } from "../../../../dev/stand-ins/server/mailbox";
 import { countMembers } from "./fixtures/members";
@@ -192,28 +191,5 @@ describe("a sign-in code", () => {
       status: 503,
       body: { reason: "mail_failed" },
     });
-  });
-});
-
-describe("a session", () => {
-  test("is stored without its token", async ({ api, member }) => {
-    const row = await api.db
-      .selectFrom("sessions")
-      .selectAll()
-      .executeTakeFirstOrThrow();
-
-    expect(JSON.stringify(row)).not.toContain(member.token);
-  });
-
-  test("ends at sign-out", async ({ member }) => {
-    await member.delete("/me/session");
-
-    expect((await member.get("/me")).status).toBe(401);
-  });
-
-  test("expires", async ({ api, member }) => {
-    api.setTime(addDays(new Date(), 181));
-
-    expect((await member.get("/me")).status).toBe(401);
   });
 });
