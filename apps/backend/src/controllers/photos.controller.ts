@@ -1,15 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type { UploadedPhoto } from "@copita/validators/photo";
-import sharp from "sharp";
-import { notFound, Refusal } from "@/errors";
+import { notFound } from "@/errors";
 import type { Db } from "@/schema/tables";
 import type { Services } from "@/services";
+import { toCleanJpeg } from "./photo-cleaning";
 import { countTry, type RateLimit } from "./rate-limits";
 import type { Caller } from "./sessions.controller";
+import { isMemberVisibleTo } from "./visibility";
 
-const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
-const MAX_UPLOAD_SIDE_PX = 12_000;
-const STORED_SIDE_PX = 1600;
 const MAX_NAME_LENGTH = 255;
 
 const UPLOADS_PER_MEMBER: RateLimit = {
@@ -65,16 +63,20 @@ export async function readPhoto(
     .where("imageUrl", "=", url);
   const reviews = db
     .selectFrom("reviews")
-    .select("id")
+    .select("reviews.id")
     .where("photoUrl", "=", url);
   const suggestions = db
     .selectFrom("suggestions")
     .select("id")
     .where("photoUrl", "=", url);
+  const reviewsShownToCaller = reviews
+    .innerJoin("users", "users.id", "reviews.userId")
+    .where("state", "=", "visible")
+    .where(isMemberVisibleTo(caller.id));
   const placesShown =
     caller.role === "moderator"
       ? [spirits, reviews, suggestions]
-      : [spirits, reviews.where("state", "=", "visible")];
+      : [spirits, reviewsShownToCaller];
 
   await db
     .selectFrom("photos")
@@ -88,40 +90,4 @@ export async function readPhoto(
     )
     .executeTakeFirstOrThrow(() => notFound("photo"));
   return mediaStore.read(url);
-}
-
-/** sharp writes no metadata unless asked to, so the camera's position is dropped here. */
-async function toCleanJpeg(bytes: ArrayBuffer): Promise<Buffer> {
-  if (bytes.byteLength === 0) refuseUnreadable();
-  const image = sharp(bytes, { failOn: "truncated" });
-  const { format, width, height } = await image
-    .metadata()
-    .catch(refuseUnreadable);
-  if (!ACCEPTED_FORMATS.includes(format)) refuseUnreadable();
-  if (Math.max(width, height) > MAX_UPLOAD_SIDE_PX) {
-    throw new Refusal(
-      422,
-      "photo_too_large",
-      `Use a photo of at most ${MAX_UPLOAD_SIDE_PX} pixels a side.`,
-    );
-  }
-
-  return image
-    .autoOrient()
-    .resize(STORED_SIDE_PX, STORED_SIDE_PX, {
-      fit: "inside",
-      withoutEnlargement: true,
-    })
-    .flatten({ background: "white" })
-    .jpeg({ quality: 88 })
-    .toBuffer()
-    .catch(refuseUnreadable);
-}
-
-function refuseUnreadable(): never {
-  throw new Refusal(
-    422,
-    "unreadable_photo",
-    "We can't read that photo. Use a whole JPEG, PNG or WebP file.",
-  );
 }

@@ -9,7 +9,11 @@ import { type Nullable, type SelectQueryBuilder, sql } from "kysely";
 import type { Db, Tables } from "@/schema/tables";
 import { readNewestFirst } from "./newest-first";
 import { spiritSummaryOf } from "./spirits.controller";
-import { isMemberVisibleTo, isNotBlocked } from "./visibility";
+import {
+  IS_CURRENT_MEMBER,
+  isMemberVisibleTo,
+  isNotBlocked,
+} from "./visibility";
 
 type ReviewsAndAuthors = Omit<Tables, "users"> & {
   users: Nullable<Tables["users"]>;
@@ -80,10 +84,7 @@ export function spiritReviewsQuery(
   return db
     .selectFrom("reviews")
     .leftJoin("users", (join) =>
-      join
-        .onRef("users.id", "=", "reviews.userId")
-        .on("users.deletionRequestedAt", "is", null)
-        .on("users.suspendedAt", "is", null),
+      join.onRef("users.id", "=", "reviews.userId").on(IS_CURRENT_MEMBER),
     )
     .select(ANONYMOUS_COLUMNS)
     .select(AUTHOR_COLUMNS)

@@ -1,5 +1,8 @@
 import { type Expression, type SqlBool, sql } from "kysely";
 
+/** The rows of `users` whose member has neither left nor been suspended. */
+export const IS_CURRENT_MEMBER = sql<SqlBool>`(users."deletionRequestedAt" IS NULL AND users."suspendedAt" IS NULL)`;
+
 /** True unless the viewer and the member in `column` have a block between them, made by either. */
 export function isNotBlocked(
   viewerId: string,
@@ -14,5 +17,5 @@ export function isNotBlocked(
 
 /** The rows of `users` that the viewer may find, open and give to. */
 export function isMemberVisibleTo(viewerId: string): Expression<SqlBool> {
-  return sql`(users."deletionRequestedAt" IS NULL AND users."suspendedAt" IS NULL AND ${isNotBlocked(viewerId, "users.id")})`;
+  return sql`(${IS_CURRENT_MEMBER} AND ${isNotBlocked(viewerId, "users.id")})`;
 }

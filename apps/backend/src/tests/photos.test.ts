@@ -3,11 +3,13 @@ import { readdir } from "node:fs/promises";
 import { request } from "node:http";
 import { basename } from "node:path";
 import sharp from "sharp";
-import { expect } from "vitest";
+import { describe, expect } from "vitest";
+import { addReview } from "./fixtures/reviews";
 import { addSpirit } from "./fixtures/spirits";
 import { type Client, formWith } from "./support/client";
 import { blankImage, uploadPhoto } from "./support/photos";
 import { test } from "./support/test";
+import type { TestApi } from "./support/test-api";
 
 function upload(member: Client, content: Buffer | string) {
   return member.post("/media", formWith("photo", "photo.jpg", content));
@@ -96,4 +98,29 @@ test("a catalog image is shown to every member", async ({ api, member }) => {
   await addSpirit(api, { imageUrl });
 
   expect((await member.get(imageUrl)).status).toBe(200);
+});
+
+describe("a review's photo is hidden", () => {
+  async function addReviewWithPhoto(api: TestApi) {
+    const author = await api.member();
+    const photoUrl = await uploadPhoto(author);
+    await addReview(api.services, { userId: author.id, photoUrl });
+    return { author, photoUrl };
+  }
+
+  test("as soon as its author leaves", async ({ api, member }) => {
+    const { author, photoUrl } = await addReviewWithPhoto(api);
+
+    await author.delete("/me");
+
+    expect((await member.get(photoUrl)).status).toBe(404);
+  });
+
+  test("from a member whom its author has blocked", async ({ api, member }) => {
+    const { author, photoUrl } = await addReviewWithPhoto(api);
+
+    await author.put(`/blocks/${member.id}`);
+
+    expect((await member.get(photoUrl)).status).toBe(404);
+  });
 });
