@@ -10,7 +10,11 @@ import {
 
 export const displayNameSchema = textSchema(30)
   .min(2, "Use at least 2 characters.")
-  .refine((name) => !/\p{Control}/u.test(name), "Keep the name on one line.");
+  .refine((name) => !/\p{Control}/u.test(name), "Keep the name on one line.")
+  .refine(
+    (name) => /[\p{Letter}\p{Number}]/u.test(name),
+    "Use at least one letter or digit.",
+  );
 
 const roleSchema = z.enum(["member", "moderator"]);
 export type Role = z.infer<typeof roleSchema>;

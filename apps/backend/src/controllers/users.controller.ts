@@ -1,26 +1,19 @@
-import { randomInt } from "node:crypto";
 import { levelOf } from "@copita/common/lxr";
 import type { User, UserChanges } from "@copita/validators/user";
 import type { Insertable } from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Db, Tables, Trx } from "@/schema/tables";
-
-// No characters that are read as one another, such as 0 and O.
-const TAG_ALPHABET = "23456789BCDFGHJKMNPQRSTVWXYZ";
-const TAG_LENGTH = 4;
+import { EARNED_BADGES } from "./badges.controller";
+import { keepTagDistinct, randomTag } from "./member-tags";
 
 export type NewUser = Omit<Insertable<Tables["users"]>, "tag">;
 
 export async function insertUser(db: Db, user: NewUser): Promise<string> {
-  const tag = Array.from(
-    { length: TAG_LENGTH },
-    () => TAG_ALPHABET[randomInt(TAG_ALPHABET.length)],
-  ).join("");
   const { id } = await db
     .insertInto("users")
-    .values({ ...user, tag })
+    .values({ ...user, tag: randomTag() })
     .returning("id")
     .executeTakeFirstOrThrow();
+  await keepTagDistinct(db, id);
   return id;
 }
 
@@ -37,12 +30,6 @@ export function findAccount(
 }
 
 export async function readUser(db: Db, userId: string): Promise<User> {
-  const badges = db
-    .selectFrom("userBadges")
-    .innerJoin("badges", "badges.code", "userBadges.badgeCode")
-    .select(["code", "title"])
-    .where("userId", "=", userId)
-    .orderBy("earnedAt");
   const user = await db
     .selectFrom("users")
     .select([
@@ -58,7 +45,7 @@ export async function readUser(db: Db, userId: string): Promise<User> {
       "lxr",
       "createdAt",
     ])
-    .select(jsonArrayFrom(badges).as("badges"))
+    .select(EARNED_BADGES.as("badges"))
     .where("id", "=", userId)
     .executeTakeFirstOrThrow();
   return { ...user, level: levelOf(user.lxr) };
@@ -70,6 +57,7 @@ export async function changeUser(
   changes: UserChanges,
 ): Promise<User> {
   await db.updateTable("users").set(changes).where("id", "=", userId).execute();
+  if (changes.displayName) await keepTagDistinct(db, userId);
   return readUser(db, userId);
 }
 

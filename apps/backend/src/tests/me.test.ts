@@ -25,8 +25,27 @@ test("a member cannot give themselves a role or points", async ({ member }) => {
   expect(body).toMatchObject({ displayName: "Boss", role: "member", lxr: 0 });
 });
 
+test("a member who takes the name of another with the same tag gets a new tag", async ({
+  api,
+  member,
+}) => {
+  await api.member({ displayName: "Robin" });
+  await api.db.updateTable("users").set({ tag: "4K7Q" }).execute();
+
+  const { body } = await member.patch("/me", { displayName: "robin" });
+
+  expect(body.tag).not.toBe("4K7Q");
+});
+
+test("a new name keeps the member's tag", async ({ member }) => {
+  const { body } = await member.patch("/me", { displayName: "SAM" });
+
+  expect(body.tag).toBe(member.tag);
+});
+
 test.for([
   { displayName: " A " },
+  { displayName: "\u200b\u200b" },
   { displayName: "Sa\0m" },
   { taste: { peaty: 6 } },
   { taste: { salty: 1 } },
