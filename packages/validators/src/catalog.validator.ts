@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { countrySchema } from "./fields.validator";
+import { countrySchema, omitIfEmpty } from "./fields.validator";
 import { pageQuerySchema } from "./page.validator";
 import { spiritTypeSchema } from "./spirit.validator";
 
@@ -21,16 +21,10 @@ const ratingSchema = z.coerce
   .min(0, RATING_MESSAGE)
   .max(5, RATING_MESSAGE);
 
-/** An empty parameter, as in `?type=`, counts as left out. */
 function omittable<Schema extends z.ZodType>(
   schema: Schema,
 ): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> {
-  return z
-    .preprocess(
-      (value) => (value === "" ? undefined : value),
-      schema.optional(),
-    )
-    .optional();
+  return z.preprocess(omitIfEmpty, schema.optional()).optional();
 }
 
 export const spiritFiltersSchema = z.object({

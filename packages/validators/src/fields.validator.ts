@@ -31,3 +31,8 @@ export function textSchema(maxLength: number): z.ZodString {
       "Remove the unreadable character.",
     );
 }
+
+/** An empty query parameter, as in `?type=`, counts as left out. */
+export function omitIfEmpty(value: unknown): unknown {
+  return value === "" ? undefined : value;
+}

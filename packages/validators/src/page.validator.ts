@@ -1,7 +1,11 @@
 import { z } from "zod";
+import { omitIfEmpty } from "./fields.validator";
 
 export const pageQuerySchema = z.object({
-  limit: z.coerce.number().int().min(1).max(100).default(20),
+  limit: z.preprocess(
+    omitIfEmpty,
+    z.coerce.number().int().min(1).max(100).default(20),
+  ),
   cursor: z.string().max(2000).optional(),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;

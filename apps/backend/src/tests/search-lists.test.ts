@@ -51,6 +51,17 @@ describe("the catalog", () => {
     ).toEqual(["Kept"]);
   });
 
+  test("reads an empty limit and cursor as the first page", async ({
+    api,
+    member,
+  }) => {
+    await addSpirit(api, { name: "Kept" });
+
+    expect(await namesListed(member, { limit: "", cursor: "" })).toEqual([
+      "Kept",
+    ]);
+  });
+
   test.for([
     { type: "beer" },
     { minAge: "old" },
