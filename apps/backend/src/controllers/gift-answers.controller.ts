@@ -7,7 +7,7 @@ import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { awardBadges } from "./badges.controller";
 import { readGift } from "./gift-lists.controller";
-import { lockParties, tellOtherParty } from "./gift-parties";
+import { lockParties, partiesTo, tellOtherParty } from "./gift-parties";
 import { awardLxr } from "./lxr.controller";
 import { resolveSpiritId } from "./spirits.controller";
 
@@ -56,13 +56,13 @@ export async function settleGift(
 }
 
 /**
- * Cancels every pending gift of one member, or those between two, whoever sent them.
- * The members stay locked, so that no new gift slips in before the transaction ends.
+ * Cancels every pending gift of one member, or those between two, whoever sent them, and returns
+ * everyone concerned. The members stay locked, so that no new gift slips in before the commit.
  */
 export async function cancelPendingGifts(
   trx: Trx,
   ...userIds: [string] | [string, string]
-): Promise<void> {
+): Promise<string[]> {
   await lockParties(trx, userIds);
   const pending = trx
     .selectFrom("gifts")
@@ -77,11 +77,13 @@ export async function cancelPendingGifts(
     )
     .orderBy("id")
     .forUpdate();
-  await trx
+  const cancelled = await trx
     .updateTable("gifts")
     .set({ state: "cancelled" })
     .where("id", "in", pending)
+    .returning(["fromUserId", "toUserId"])
     .execute();
+  return cancelled.flatMap(partiesTo);
 }
 
 /** A gift only changes while one of its members is locked, so what this reads stays true. */
@@ -90,18 +92,16 @@ async function lockGift(
   userId: string,
   { giftId, outcome }: Answer,
 ): Promise<Gift> {
-  const { spiritId, fromUserId, toUserId } = await trx
+  const gift = await trx
     .selectFrom("gifts")
     .select(["spiritId", "fromUserId", "toUserId"])
     .where("id", "=", giftId)
     .where(outcome === "cancelled" ? "fromUserId" : "toUserId", "=", userId)
     .executeTakeFirstOrThrow(() => notFound("gift"));
 
-  await resolveSpiritId(trx, spiritId, userId);
-  await lockParties(
-    trx,
-    [fromUserId, toUserId].filter((id) => id !== null),
-  );
+  // Only for its lock, which holds off a merge of the spirit.
+  await resolveSpiritId(trx, gift.spiritId, userId);
+  await lockParties(trx, partiesTo(gift));
   return readGift(trx, giftId);
 }
 

@@ -5,6 +5,14 @@ import type { Services } from "@/services";
 import { pushTo } from "./push.controller";
 import { lockUser } from "./users.controller";
 
+/** The giver and the recipient, unless they have been erased. */
+export function partiesTo({
+  fromUserId,
+  toUserId,
+}: Pick<Gift, "fromUserId" | "toUserId">): string[] {
+  return [fromUserId, toUserId].filter((id) => id !== null);
+}
+
 /** Always in the same order, or two members who act on each other's gifts would each wait for the other. */
 export async function lockParties(trx: Trx, userIds: string[]): Promise<void> {
   for (const userId of userIds.toSorted()) await lockUser(trx, userId);

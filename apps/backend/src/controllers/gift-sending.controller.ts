@@ -135,13 +135,18 @@ async function findBottleToReserve(
     .selectFrom("gifts")
     .select("id")
     .where((eb) => eb.and({ sourceCellarItemId, state: "pending" }));
+  // An update and not a lock: the new row version makes a pour or an edit that is under way start over.
   const item = await trx
-    .selectFrom("cellarItems")
-    .select((eb) => ["list", "state", eb.exists(pendingGift).as("isReserved")])
+    .updateTable("cellarItems")
+    .set((eb) => ({ state: eb.ref("state") }))
     .where((eb) =>
       eb.and({ id: sourceCellarItemId, userId: fromUserId, spiritId }),
     )
-    .forUpdate()
+    .returning((eb) => [
+      "list",
+      "state",
+      eb.exists(pendingGift).as("isReserved"),
+    ])
     .executeTakeFirstOrThrow(() => notFound("bottle in your cellar"));
 
   if (item.list === "wishlist") return null;

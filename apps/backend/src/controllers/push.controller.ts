@@ -2,6 +2,7 @@ import {
   HEARTBEAT,
   HEARTBEAT_INTERVAL_MS,
   type PushMessage,
+  SILENT_PUSH,
 } from "@copita/validators/push";
 import { loggableStack } from "@/logging";
 import type { Services } from "@/services";
@@ -28,6 +29,11 @@ export function pushTo(
     .catch((error) =>
       logger.warn({ stack: loggableStack(error) }, "Push failed"),
     );
+}
+
+/** Has the members' phones read their gifts again, and show nothing. */
+export function pushSilently(services: Services, userIds: string[]): void {
+  for (const userId of new Set(userIds)) pushTo(services, userId, SILENT_PUSH);
 }
 
 /** Passes a member's pushes to one phone, for as long as the phone answers and its session lasts. */

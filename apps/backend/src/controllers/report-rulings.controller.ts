@@ -4,54 +4,9 @@ import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { recordDecision } from "./decisions.controller";
 import { cancelPendingGifts } from "./gift-answers.controller";
+import { pushSilently } from "./push.controller";
 import { decideOnReview } from "./review-reports.controller";
-
-export async function ruleOnReview(
-  { db, now }: Services,
-  moderatorId: string,
-  reviewId: string,
-  ruling: ReviewRuling,
-): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    await decideOnReview(
-      trx,
-      reviewId,
-      ruling === "restore" ? "restore" : "remove",
-      now(),
-    );
-    await recordDecision(
-      trx,
-      { moderatorId, action: `review_${ruling}`, subject: reviewId },
-      now(),
-    );
-    if (ruling !== "suspend") return;
-
-    const { userId } = await trx
-      .selectFrom("reviews")
-      .select("userId")
-      .where("id", "=", reviewId)
-      .executeTakeFirstOrThrow();
-    if (userId)
-      await applyMemberRuling(
-        trx,
-        { moderatorId, memberId: userId, ruling },
-        now(),
-      );
-  });
-}
-
-export async function ruleOnMember(
-  { db, now }: Services,
-  moderatorId: string,
-  memberId: string,
-  ruling: MemberRuling,
-): Promise<void> {
-  await db
-    .transaction()
-    .execute((trx) =>
-      applyMemberRuling(trx, { moderatorId, memberId, ruling }, now()),
-    );
-}
+import { endSessionsOf } from "./sessions.controller";
 
 interface RulingOnMember {
   moderatorId: string;
@@ -59,24 +14,62 @@ interface RulingOnMember {
   ruling: MemberRuling;
 }
 
+export async function ruleOnReview(
+  services: Services,
+  moderatorId: string,
+  reviewId: string,
+  ruling: ReviewRuling,
+): Promise<void> {
+  const now = services.now();
+  const giftParties = await services.db.transaction().execute(async (trx) => {
+    const decision = ruling === "restore" ? "restore" : "remove";
+    const { userId: memberId } = await decideOnReview(
+      trx,
+      reviewId,
+      decision,
+      now,
+    );
+    await recordDecision(
+      trx,
+      { moderatorId, action: `review_${ruling}`, subject: reviewId },
+      now,
+    );
+    if (ruling !== "suspend" || !memberId) return [];
+    return applyMemberRuling(trx, { moderatorId, memberId, ruling }, now);
+  });
+  pushSilently(services, giftParties);
+}
+
+export async function ruleOnMember(
+  services: Services,
+  moderatorId: string,
+  memberId: string,
+  ruling: MemberRuling,
+): Promise<void> {
+  const giftParties = await services.db
+    .transaction()
+    .execute((trx) =>
+      applyMemberRuling(trx, { moderatorId, memberId, ruling }, services.now()),
+    );
+  pushSilently(services, giftParties);
+}
+
+/** Returns the members whose gifts the ruling cancelled. */
 async function applyMemberRuling(
   trx: Trx,
   { moderatorId, memberId, ruling }: RulingOnMember,
   now: Date,
-): Promise<void> {
+): Promise<string[]> {
+  const suspends = ruling === "suspend";
   const { role } = await trx
     .updateTable("users")
-    .set({ suspendedAt: ruling === "suspend" ? now : null })
+    .set({ suspendedAt: suspends ? now : null })
     .where("id", "=", memberId)
     .returning("role")
     .executeTakeFirstOrThrow(() => notFound("member"));
+  if (suspends && role === "moderator")
+    throw new Refusal(409, "is_moderator", "A moderator can't be suspended.");
 
-  if (ruling === "suspend") {
-    if (role === "moderator")
-      throw new Refusal(409, "is_moderator", "A moderator can't be suspended.");
-    await trx.deleteFrom("sessions").where("userId", "=", memberId).execute();
-    await cancelPendingGifts(trx, memberId);
-  }
   await trx
     .updateTable("reports")
     .set({ closedAt: now })
@@ -88,4 +81,8 @@ async function applyMemberRuling(
     { moderatorId, action: `member_${ruling}`, subject: memberId },
     now,
   );
+  if (!suspends) return [];
+
+  await endSessionsOf(trx, memberId);
+  return cancelPendingGifts(trx, memberId);
 }

@@ -54,7 +54,7 @@ export async function decideOnReview(
   reviewId: string,
   decision: "restore" | "remove",
   now: Date,
-): Promise<void> {
+): Promise<Pick<ReviewRow, "userId">> {
   const review = await lockReview(trx, reviewId);
   await trx
     .updateTable("reports")
@@ -66,6 +66,7 @@ export async function decideOnReview(
   const hiddenBy = decision === "remove" ? "moderator" : null;
   await setStanding(trx, review, { reportCount: 0, hiddenBy }, now);
   if (review.userId) await awardBadges(trx, review.userId, REVIEW_MEASURES);
+  return review;
 }
 
 /** Locks the review's spirit and author, and starts over if a merge has moved it meanwhile. */

@@ -6,6 +6,7 @@ import type { Db } from "@/schema/tables";
 import type { Services } from "@/services";
 import { cancelPendingGifts } from "./gift-answers.controller";
 import { MEMBER_NAME_COLUMNS } from "./member-names";
+import { pushSilently } from "./push.controller";
 import { countTry, type RateLimit } from "./rate-limits";
 
 const REPORTS_PER_MEMBER: RateLimit = {
@@ -15,19 +16,21 @@ const REPORTS_PER_MEMBER: RateLimit = {
 };
 
 export async function blockMember(
-  { db, now }: Services,
+  services: Services,
   userId: string,
   blockedId: string,
 ): Promise<void> {
+  const { db, now } = services;
   await checkIsAnotherMember(db, userId, blockedId);
-  await db.transaction().execute(async (trx) => {
-    await cancelPendingGifts(trx, userId, blockedId);
+  const giftParties = await db.transaction().execute(async (trx) => {
     await trx
       .insertInto("blocks")
       .values({ userId, blockedId, createdAt: now() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    return cancelPendingGifts(trx, userId, blockedId);
   });
+  pushSilently(services, giftParties);
 }
 
 export async function unblockMember(
@@ -65,11 +68,22 @@ export async function reportMember(
 ): Promise<void> {
   await countTry(services, REPORTS_PER_MEMBER, reporterId);
   await checkIsAnotherMember(services.db, reporterId, memberId);
-  await services.db
-    .insertInto("reports")
-    .values({ reporterId, memberId, reason, createdAt: services.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await services.db.transaction().execute(async (trx) => {
+    const { suspendedAt } = await trx
+      .selectFrom("users")
+      .select("suspendedAt")
+      .where("id", "=", memberId)
+      .forShare()
+      .executeTakeFirstOrThrow();
+    // Nothing is left to decide, and dismissing the report would lift the suspension.
+    if (suspendedAt) return;
+
+    await trx
+      .insertInto("reports")
+      .values({ reporterId, memberId, reason, createdAt: services.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
 }
 
 async function checkIsAnotherMember(

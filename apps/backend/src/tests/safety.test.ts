@@ -1,3 +1,4 @@
+import { SILENT_PUSH } from "@copita/validators/push";
 import { expect } from "vitest";
 import { addGift } from "./fixtures/gifts";
 import { atOnce } from "./support/client";
@@ -27,6 +28,21 @@ test("a block cancels a gift that is on its way", async ({
   expect(await api.db.selectFrom("gifts").select("state").execute()).toEqual([
     { state: "cancelled" },
   ]);
+});
+
+test("the phone of a giver whose gift a block cancels is told to look again", async ({
+  api,
+  member,
+  other,
+}) => {
+  await addGift(api.services, { fromUserId: other.id, toUserId: member.id });
+
+  await member.put(`/blocks/${other.id}`);
+
+  expect(api.push.sent).toContainEqual({
+    userId: other.id,
+    message: SILENT_PUSH,
+  });
 });
 
 test("the blocked member cannot lift the block", async ({ member, other }) => {

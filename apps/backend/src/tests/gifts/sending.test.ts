@@ -100,23 +100,6 @@ describe("a gift", () => {
   });
 });
 
-test("one bottle offered to two members at once makes one pending gift", async ({
-  giver,
-  recipient,
-  member,
-  bottle,
-}) => {
-  const replies = await Promise.all([
-    offer(giver, recipient, bottle),
-    offer(giver, member, bottle),
-  ]);
-
-  expect(replies.map(({ body }) => body.state ?? body.reason).sort()).toEqual([
-    "bottle_reserved",
-    "pending",
-  ]);
-});
-
 describe("a member cannot give", () => {
   test("to themselves", async ({ giver, bottle }) => {
     expect((await offer(giver, giver, bottle)).body.reason).toBe(

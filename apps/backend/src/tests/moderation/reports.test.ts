@@ -1,6 +1,8 @@
+import { SILENT_PUSH } from "@copita/validators/push";
 import { describe, expect } from "vitest";
 import { addGift } from "../fixtures/gifts";
 import { addReview, addReviewReports } from "../fixtures/reviews";
+import { addSuggestion } from "../fixtures/suggestions";
 import type { Client } from "../support/client";
 import type { TestApi } from "../support/test-api";
 import { test } from "./moderator";
@@ -129,6 +131,50 @@ describe("a suspension", () => {
     expect(await api.db.selectFrom("gifts").select("state").execute()).toEqual([
       { state: "cancelled" },
     ]);
+  });
+
+  test("has the phone of a waiting recipient look again", async ({
+    api,
+    member,
+    moderator,
+  }) => {
+    await addGift(api.services, {
+      fromUserId: member.id,
+      toUserId: moderator.id,
+    });
+
+    await rule(moderator, `members/${member.id}`, "suspend");
+
+    expect(api.push.sent).toContainEqual({
+      userId: moderator.id,
+      message: SILENT_PUSH,
+    });
+  });
+
+  test("takes the member's suggestions out of the queue", async ({
+    api,
+    member,
+    moderator,
+  }) => {
+    await addSuggestion(api.services, { userId: member.id });
+
+    await rule(moderator, `members/${member.id}`, "suspend");
+
+    expect((await moderator.get("/moderation/suggestions")).body.items).toEqual(
+      [],
+    );
+  });
+
+  test("keeps later reports out of the queue, where dismissing one would lift it", async ({
+    api,
+    member,
+    moderator,
+  }) => {
+    const suspended = await api.member({ suspendedAt: new Date() });
+
+    await member.post(`/members/${suspended.id}/reports`, { reason: "spam" });
+
+    expect(await queueOf(moderator)).toEqual([]);
   });
 
   test("is listed, so that it can be lifted", async ({ member, moderator }) => {
