@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from "node:util";
 import { STYLES_BY_TYPE } from "@copita/common/styles";
 import type { SpiritFix } from "@copita/validators/moderation";
 import type { SpiritFacts } from "@copita/validators/spirit";
@@ -7,7 +6,7 @@ import { notFound, Refusal } from "@/errors";
 import type { Db, Tables, Trx } from "@/schema/tables";
 import { searchColumns } from "@/search/search-columns";
 
-export type SpiritRecord = Selectable<Tables["spirits"]>;
+type SpiritRecord = Selectable<Tables["spirits"]>;
 
 /** Moderators' changes take turns, so that two merges cannot form a loop. */
 export function editCatalog(
@@ -69,51 +68,8 @@ export async function changeFacts(
   );
 }
 
-export async function addBarcode(
-  trx: Trx,
-  spiritId: string,
-  barcode: string,
-): Promise<void> {
-  await setBarcodes(trx, spiritId, [
-    ...(await barcodesOf(trx, spiritId)),
-    barcode,
-  ]);
-}
-
-/** A barcode that stays keeps its bottle size. */
-export async function setBarcodes(
-  trx: Trx,
-  spiritId: string,
-  barcodes: string[],
-): Promise<void> {
-  if (
-    isDeepStrictEqual(
-      new Set(barcodes),
-      new Set(await barcodesOf(trx, spiritId)),
-    )
-  )
-    return;
-
-  await sql`DELETE FROM barcodes WHERE "spiritId" = ${spiritId} AND barcode <> ALL (${barcodes})`.execute(
-    trx,
-  );
-  await sql`
-    INSERT INTO barcodes (barcode, "spiritId") SELECT unnest(${barcodes}::text[]), ${spiritId}
-    ON CONFLICT DO NOTHING
-  `.execute(trx);
-  await keepFromImports(trx, spiritId, ["barcodes"]);
-}
-
-async function barcodesOf(trx: Trx, spiritId: string): Promise<string[]> {
-  const rows = await trx
-    .selectFrom("barcodes")
-    .select("barcode")
-    .where("spiritId", "=", spiritId)
-    .execute();
-  return rows.map(({ barcode }) => barcode);
-}
-
-async function keepFromImports(
+/** Marks fields as set by a moderator, which later imports then leave alone. */
+export async function keepFromImports(
   trx: Trx,
   spiritId: string,
   fields: string[],

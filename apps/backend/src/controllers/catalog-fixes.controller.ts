@@ -2,12 +2,8 @@ import type { SpiritFix } from "@copita/validators/moderation";
 import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { readBarcode } from "./barcodes.controller";
-import {
-  changeFacts,
-  editCatalog,
-  holdActiveSpirit,
-  setBarcodes,
-} from "./catalog-edits";
+import { setBarcodes } from "./catalog-barcodes";
+import { changeFacts, editCatalog, holdActiveSpirit } from "./catalog-edits";
 import { recordDecision } from "./decisions.controller";
 import { findOwnPhoto } from "./photos.controller";
 

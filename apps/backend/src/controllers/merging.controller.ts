@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { Refusal } from "@/errors";
 import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
+import { moveBarcodes } from "./catalog-barcodes";
 import { editCatalog, holdActiveSpirit } from "./catalog-edits";
 import { recordDecision } from "./decisions.controller";
 import { moveReviews } from "./review-merging";
@@ -28,8 +29,9 @@ export async function mergeSpirits(
     );
 
   await editCatalog(db, async (trx) => {
-    await holdActiveSpirit(trx, twinId);
-    await holdActiveSpirit(trx, survivorId);
+    // By id, as wherever else several spirits are locked.
+    for (const id of [twinId, survivorId].toSorted())
+      await holdActiveSpirit(trx, id);
     await absorbTwin(trx, twinId, survivorId, now());
     await recordDecision(
       trx,
@@ -48,7 +50,7 @@ export async function absorbTwin(
 ): Promise<void> {
   await moveReviews(trx, twinId, survivorId, now);
   await moveBarcodes(trx, twinId, survivorId);
-  await dropDoubledWishes(trx, twinId, survivorId);
+  await joinDoubledWishes(trx, twinId, survivorId);
   for (const table of TABLES_THAT_FOLLOW) {
     await trx
       .updateTable(table)
@@ -64,33 +66,24 @@ export async function absorbTwin(
     .execute();
 }
 
-async function moveBarcodes(
+/** A member has one wish per spirit. The one that stays takes the details that only the other had. */
+async function joinDoubledWishes(
   trx: Trx,
   twinId: string,
   survivorId: string,
 ): Promise<void> {
   await sql`
-    WITH moved AS (DELETE FROM barcodes WHERE "spiritId" = ${twinId} RETURNING *)
-    INSERT INTO barcodes (barcode, "spiritId", "bottleMl")
-    SELECT barcode, ${survivorId}, "bottleMl" FROM moved
-    ON CONFLICT DO NOTHING
+    WITH dropped AS (
+      DELETE FROM "cellarItems" AS wish USING "cellarItems" AS kept
+      WHERE wish."spiritId" = ${twinId} AND wish.list = 'wishlist'
+        AND kept."spiritId" = ${survivorId} AND kept.list = 'wishlist' AND kept."userId" = wish."userId"
+      RETURNING wish.*, kept.id AS "keptId"
+    )
+    UPDATE "cellarItems" AS kept
+    SET price = coalesce(kept.price, dropped.price),
+      "purchaseDate" = coalesce(kept."purchaseDate", dropped."purchaseDate"),
+      shelf = coalesce(kept.shelf, dropped.shelf),
+      note = coalesce(kept.note, dropped.note)
+    FROM dropped WHERE kept.id = dropped."keptId"
   `.execute(trx);
-}
-
-async function dropDoubledWishes(
-  trx: Trx,
-  twinId: string,
-  survivorId: string,
-): Promise<void> {
-  const wishingForSurvivor = trx
-    .selectFrom("cellarItems")
-    .select("userId")
-    .where("spiritId", "=", survivorId)
-    .where("list", "=", "wishlist");
-  await trx
-    .deleteFrom("cellarItems")
-    .where("spiritId", "=", twinId)
-    .where("list", "=", "wishlist")
-    .where("userId", "in", wishingForSurvivor)
-    .execute();
 }

@@ -1,9 +1,9 @@
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import type { Trx } from "@/schema/tables";
 import { recomputeAggregates } from "./aggregates.controller";
 import { settleReviewLxr } from "./review-lxr";
 
-/** Moves reviews between two locked spirits. A member who reviewed both keeps the later edit. */
+/** Moves reviews between two locked spirits. A member who reviewed both keeps one. */
 export async function moveReviews(
   trx: Trx,
   fromId: string,
@@ -11,16 +11,13 @@ export async function moveReviews(
   now: Date,
 ): Promise<void> {
   const superseded = await trx
-    .selectFrom("reviews as older")
-    .innerJoin("reviews as newer", "newer.userId", "older.userId")
-    .selectAll("older")
-    .where("older.spiritId", "in", [fromId, toId])
-    .where("newer.spiritId", "in", [fromId, toId])
-    .where(
-      sql<boolean>`(older.state <> 'deleted', older."updatedAt", older.id)
-        < (newer.state <> 'deleted', newer."updatedAt", newer.id)`,
-    )
-    .orderBy("older.userId")
+    .selectFrom("reviews as dropped")
+    .innerJoin("reviews as kept", "kept.userId", "dropped.userId")
+    .selectAll("dropped")
+    .where("dropped.spiritId", "in", [fromId, toId])
+    .where("kept.spiritId", "in", [fromId, toId])
+    .where(precedenceOf("dropped"), "<", precedenceOf("kept"))
+    .orderBy("dropped.userId")
     .execute();
 
   for (const review of superseded) {
@@ -35,4 +32,10 @@ export async function moveReviews(
     .execute();
   await recomputeAggregates(trx, fromId);
   await recomputeAggregates(trx, toId);
+}
+
+/** A review that stands comes before a removed or deleted one, and then the later edit. */
+function precedenceOf(alias: string): RawBuilder<unknown> {
+  const review = sql.id(alias);
+  return sql`(${review}.state <> 'deleted', ${review}."hiddenBy" IS DISTINCT FROM 'moderator', ${review}."updatedAt", ${review}.id)`;
 }

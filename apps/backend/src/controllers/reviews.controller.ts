@@ -89,6 +89,9 @@ export async function deleteReviewsBy(
     .forNoKeyUpdate()
     .execute();
   for (const { id } of spirits) await emptyReview(trx, userId, id, now);
+
+  // A merge may have moved a review to another spirit while this waited for its locks.
+  if (spirits.length > 0) await deleteReviewsBy(trx, userId, now);
 }
 
 async function saveReview(

@@ -26,6 +26,7 @@ import {
   spiritSummaryOf,
   withActiveSpirits,
 } from "./spirits.controller";
+import { lockUser } from "./users.controller";
 
 const RECENT_SCANS_SHOWN = 50;
 
@@ -167,6 +168,7 @@ async function identify(
   now: Date,
 ): Promise<void> {
   const spiritId = await resolveSpiritId(trx, choice.spiritId, userId);
+  await lockUser(trx, userId);
   await trx
     .updateTable("scanEvents")
     .set({ spiritId })

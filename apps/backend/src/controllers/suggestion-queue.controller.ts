@@ -10,8 +10,8 @@ import { notFound, Refusal } from "@/errors";
 import type { Tables, Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { awardBadges } from "./badges.controller";
+import { addBarcode } from "./catalog-barcodes";
 import {
-  addBarcode,
   changeFacts,
   editCatalog,
   holdActiveSpirit,
@@ -23,6 +23,7 @@ import { memberNameOf } from "./member-names";
 import { absorbTwin } from "./merging.controller";
 import { withActiveSpirits } from "./spirits.controller";
 import { SUGGESTION_COLUMNS } from "./suggestions.controller";
+import { IS_CURRENT_MEMBER } from "./visibility";
 
 type SuggestionRecord = Selectable<Tables["suggestions"]>;
 
@@ -32,10 +33,12 @@ export async function listQueuedSuggestions({
 }: Services): Promise<List<QueuedSuggestion>> {
   const suggestions = await db
     .selectFrom("suggestions")
+    .innerJoin("users", "users.id", "suggestions.userId")
     .select(SUGGESTION_COLUMNS)
     .select(memberNameOf("suggestions.userId").as("author"))
     .where("state", "=", "pending")
-    .orderBy("createdAt")
+    .where(IS_CURRENT_MEMBER)
+    .orderBy("suggestions.createdAt")
     .limit(QUEUE_LENGTH)
     .execute();
 

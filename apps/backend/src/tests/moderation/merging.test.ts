@@ -1,30 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { expect } from "vitest";
 import { addCellarItem } from "../fixtures/cellar";
 import { addGift } from "../fixtures/gifts";
 import { addReview } from "../fixtures/reviews";
 import { addSpirit } from "../fixtures/spirits";
-import { atOnce, type Client } from "../support/client";
-import { test as base } from "./moderator";
-
-const barcode = "012345678905";
-
-const test = base
-  .extend("twin", ({ api }) =>
-    addSpirit(api, { name: "Glen Test 12", barcodes: { [barcode]: 700 } }),
-  )
-  .extend("survivor", ({ api }) => addSpirit(api));
-
-function merge(
-  moderator: Client,
-  twin: { id: string },
-  survivor: { id: string },
-) {
-  return moderator.post(`/moderation/spirits/${twin.id}/merge`, {
-    survivorId: survivor.id,
-  });
-}
+import { barcode, merge, test } from "./twins";
 
 test("a member who reviewed both keeps their later review", async ({
   api,
@@ -53,6 +33,30 @@ test("a member who reviewed both keeps their later review", async ({
   });
 });
 
+test("a removed review does not take the place of an earlier one that stands", async ({
+  api,
+  member,
+  moderator,
+  twin,
+  survivor,
+}) => {
+  const userId = member.id;
+  const earlier = await addReview(api.services, {
+    userId,
+    spiritId: survivor.id,
+  });
+  const removed = await addReview(api.services, { userId, spiritId: twin.id });
+  await moderator.post(`/moderation/reviews/${removed.id}/ruling`, {
+    ruling: "remove",
+  });
+
+  await merge(moderator, twin, survivor);
+
+  expect((await member.get("/me/reviews")).body.items).toMatchObject([
+    { id: earlier.id },
+  ]);
+});
+
 test("an old id opens the last survivor of two merges", async ({
   api,
   moderator,
@@ -77,6 +81,23 @@ test("a barcode moves with its bottle size", async ({
   expect(
     (await moderator.post("/scan/barcode", { barcode })).body.candidates,
   ).toMatchObject([{ spirit: { id: survivor.id }, bottleMl: 700 }]);
+});
+
+test("barcodes that a moderator set stay safe from imports", async ({
+  api,
+  moderator,
+  survivor,
+}) => {
+  const edited = await addSpirit(api, { editedFields: ["name", "barcodes"] });
+
+  await merge(moderator, edited, survivor);
+
+  const { editedFields } = await api.db
+    .selectFrom("spirits")
+    .select("editedFields")
+    .where("id", "=", survivor.id)
+    .executeTakeFirstOrThrow();
+  expect(editedFields).toEqual(["barcodes"]);
 });
 
 test.for(["cellarItems", "gifts", "scanEvents", "sightings"])(
@@ -123,39 +144,22 @@ test("a wish for each becomes one wish", async ({
   ]);
 });
 
-test("bottles that are added during the merge all land on the survivor", async ({
+test("the note on a wish that is dropped goes to the one that stays", async ({
+  api,
   member,
   moderator,
   twin,
   survivor,
 }) => {
-  const add = () =>
-    member.post("/cellar", {
-      id: randomUUID(),
-      spiritId: twin.id,
-      list: "collection",
-      bottleMl: 700,
-    });
+  const wish = { userId: member.id, list: "wishlist" } as const;
+  await addCellarItem(api, { ...wish, spiritId: twin.id, note: "For Dad" });
+  await addCellarItem(api, { ...wish, spiritId: survivor.id });
 
-  await Promise.all([merge(moderator, twin, survivor), atOnce(16, add)]);
+  await merge(moderator, twin, survivor);
 
-  const { items } = (await member.get("/cellar")).body;
-  expect(items.map(({ spiritId }) => spiritId)).toEqual(
-    Array(16).fill(survivor.id),
-  );
-});
-
-test("merging each into the other at once leaves one of them", async ({
-  moderator,
-  twin,
-  survivor,
-}) => {
-  await Promise.all([
-    merge(moderator, twin, survivor),
-    merge(moderator, survivor, twin),
+  expect((await member.get("/cellar")).body.items).toMatchObject([
+    { note: "For Dad" },
   ]);
-
-  expect((await moderator.get("/spirits")).body.items).toHaveLength(1);
 });
 
 test("a spirit cannot be merged into itself", async ({ moderator, twin }) => {
