@@ -47,7 +47,8 @@ export async function startLabelRecognizer({
   const scan = (jpeg: Buffer): Promise<Recognition> =>
     pool.admit((read) => recognize(matcher, read, jpeg));
 
-  // Loads the models and the catalog, so that a broken install fails now and no member waits for them.
+  // Loads the catalog and the models, so that no member waits for them and a broken install fails now.
+  await matcher.matchLabel([]);
   await scan(await blankPhoto());
   return { recognize: ({ bytes }) => scan(bytes), close: pool.close };
 }

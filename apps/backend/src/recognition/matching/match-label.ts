@@ -83,7 +83,7 @@ function strengthOf(fit: LabelFit): number {
   return fit.support + RANKING_SHARE * (scoreOf(fit) - fit.support);
 }
 
-/** "None of these" trails the best fit by as much as that is stronger than it need be. */
+/** "None of these" trails the best fit by the strength that it has to spare. */
 function noMatchScore(best: LabelFit): number {
   return scoreOf(best) - (strengthOf(best) - MIN_MATCH_STRENGTH);
 }
