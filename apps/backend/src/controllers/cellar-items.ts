@@ -5,13 +5,16 @@ import { Refusal } from "@/errors";
 import type { Db } from "@/schema/tables";
 import { spiritSummaryOf } from "./spirits.controller";
 
+/** Whether a pending gift names a row of "cellarItems". */
+export const IS_RESERVED = sql`EXISTS (
+  SELECT FROM gifts WHERE "sourceCellarItemId" = "cellarItems".id AND gifts.state = 'pending'
+)`;
+
 /** Makes a CellarItem of a row of "cellarItems". */
 export const ITEM_FIELDS = sql`
   "cellarItems".*,
   ${spiritSummaryOf("cellarItems.spiritId")} AS spirit,
-  EXISTS (
-    SELECT FROM gifts WHERE "sourceCellarItemId" = "cellarItems".id AND gifts.state = 'pending'
-  ) AS "isReserved",
+  ${IS_RESERVED} AS "isReserved",
   to_json(ARRAY(
     SELECT json_build_object(
       'id', id,

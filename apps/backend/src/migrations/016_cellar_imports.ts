@@ -3,12 +3,15 @@ import { type Kysely, sql } from "kysely";
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TABLE "cellarImports" (
-      id uuid PRIMARY KEY,
       "userId" uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-      "cellarItemIds" uuid[] NOT NULL,
-      "createdAt" timestamptz(3) NOT NULL DEFAULT now()
+      id uuid NOT NULL,
+      "fileName" text NOT NULL,
+      "addedCount" integer NOT NULL,
+      fingerprints jsonb NOT NULL,
+      "isUndone" boolean NOT NULL DEFAULT false,
+      "createdAt" timestamptz(3) NOT NULL DEFAULT now(),
+      PRIMARY KEY ("userId", id)
     );
-    CREATE INDEX ON "cellarImports" ("userId");
   `.execute(db);
 }
 

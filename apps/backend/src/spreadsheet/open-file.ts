@@ -1,0 +1,98 @@
+import { MAX_SPREADSHEET_MEGABYTES } from "@copita/validators/cellar-import";
+import chardet from "chardet";
+import { unzipSync } from "fflate";
+import iconv from "iconv-lite";
+import Papa from "papaparse";
+import readWorkbook from "read-excel-file/universal";
+import { Refusal } from "@/errors";
+import { findHeadingRow, MAX_TITLE_ROWS } from "./headings";
+import { notASpreadsheet, tooLarge, unreadable } from "./refusals";
+
+const ZIP_SIGNATURE = "PK\x03\x04";
+
+// Given a free choice, chardet takes a short list's "Añejo" for the Polish "Ańejo".
+const CERTAIN_ENCODINGS = ["ASCII", "UTF-8", "UTF-16LE", "UTF-16BE"];
+const WESTERN_ENCODINGS = ["windows-1252", "ISO-8859-1"];
+const ENCODINGS = [...CERTAIN_ENCODINGS, ...WESTERN_ENCODINGS];
+
+export interface Sheet {
+  name: string;
+  rows: string[][];
+}
+
+interface OpenFile {
+  sheets: Sheet[];
+  hasGuessedAccents: boolean;
+}
+
+/** Goes by the content, because a phone's file picker often gives no extension. */
+export async function openFile(bytes: Buffer): Promise<OpenFile> {
+  const start = bytes.toString("latin1", 0, ZIP_SIGNATURE.length);
+  return start === ZIP_SIGNATURE
+    ? { sheets: await sheetsOfWorkbook(bytes), hasGuessedAccents: false }
+    : openText(bytes);
+}
+
+function openText(bytes: Buffer): OpenFile {
+  const encoding =
+    chardet.analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name ??
+    "windows-1252";
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, "\n");
+  if (text.includes("\0\0")) throw notASpreadsheet();
+
+  return {
+    sheets: [{ name: "", rows: rowsOfText(text) }],
+    hasGuessedAccents: WESTERN_ENCODINGS.includes(encoding),
+  };
+}
+
+function rowsOfText(text: string): string[][] {
+  // Papa finds the separator in the heading row, where no title or decimal comma misleads it.
+  const firstLines = text
+    .split("\n", MAX_TITLE_ROWS)
+    .map((line) => Papa.parse<string[]>(line));
+  const headingRow = findHeadingRow(firstLines.map(({ data }) => data.flat()));
+
+  const { data, errors } = Papa.parse<string[]>(text.trimEnd(), {
+    delimiter: firstLines[headingRow]?.meta.delimiter,
+  });
+  const misquoted = errors.find(({ type }) => type === "Quotes");
+  if (misquoted) {
+    throw unreadable(
+      `Row ${(misquoted.row ?? 0) + 1} has a quotation mark out of place. Remove it, or save the file again from your spreadsheet program.`,
+    );
+  }
+  return data;
+}
+
+async function sheetsOfWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  try {
+    if (unpackedBytesOf(bytes) > MAX_SPREADSHEET_MEGABYTES * 1024 * 1024)
+      throw tooLarge();
+    return (await readWorkbook(bytes)).map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((cells) => cells.map(textOfCell)),
+    }));
+  } catch (error) {
+    throw error instanceof Refusal ? error : notASpreadsheet();
+  }
+}
+
+/** From the archive's own list, without unpacking. fflate gives no file more room than is listed. */
+function unpackedBytesOf(archive: Buffer): number {
+  let total = 0;
+  unzipSync(archive, {
+    filter({ originalSize }) {
+      total += originalSize;
+      return false;
+    },
+  });
+  return total;
+}
+
+function textOfCell(cell: unknown): string {
+  if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? "#DATE!";
+  // Excel shows 15 digits, and stores 46.3% as 0.46299999999999997.
+  if (typeof cell === "number") return String(Number(cell.toPrecision(15)));
+  return String(cell ?? "");
+}
