@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { MenuRow, SwitchRow } from "@/components/MenuRow";
 import { Sheet } from "@/components/Sheet";
+import { useCellarExport } from "@/hooks/spreadsheet/use-cellar-export";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnit, settingsChanged } from "@/store/settings";
 import { layout } from "@/styles/layout";
@@ -11,11 +12,17 @@ import { layout } from "@/styles/layout";
 export function CellarMenu(): ReactElement {
   const dispatch = useAppDispatch();
   const unit = useAppSelector(selectUnit);
+  const exportCellar = useCellarExport();
   const [isOpen, setIsOpen] = useState(false);
 
   function leaveFor(path: string): void {
     setIsOpen(false);
     router.navigate(path);
+  }
+
+  function closeAndExport(): void {
+    setIsOpen(false);
+    void exportCellar();
   }
 
   return (
@@ -32,6 +39,18 @@ export function CellarMenu(): ReactElement {
               icon="line-scan"
               label="Scan a bottle"
               onPress={() => leaveFor("/scan")}
+            />
+            <MenuRow
+              icon="tray-arrow-down"
+              label="Import"
+              detail="From a CSV or Excel file"
+              onPress={() => leaveFor("/import")}
+            />
+            <MenuRow
+              icon="tray-arrow-up"
+              label="Export"
+              detail="Your collection and wishlist, as CSV"
+              onPress={closeAndExport}
             />
             <SwitchRow
               icon="beaker-outline"

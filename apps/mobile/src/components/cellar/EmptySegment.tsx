@@ -29,11 +29,16 @@ export function EmptySegment({
         <MessageView
           icon="bottle-wine-outline"
           title="Your shelves are empty"
-          message="Scan a bottle or find it in Explore, then add it to your cellar."
+          message="Scan your first bottle, or bring your whole collection in from a spreadsheet."
         >
           <Button
             label="Scan a bottle"
             onPress={() => router.navigate("/scan")}
+          />
+          <Button
+            kind="outlined"
+            label="Import a spreadsheet"
+            onPress={() => router.navigate("/import")}
           />
           {items.some(({ state }) => state === "finished") && (
             <Button

@@ -1,0 +1,1 @@
+export { RowSearchScreen as default } from "@/components/spreadsheet/RowSearchScreen";
