@@ -34,8 +34,11 @@ export async function seedDemoOnce(services: Services): Promise<void> {
 }
 
 async function wasCutShort(db: Db): Promise<boolean> {
-  const tables = await db.introspection.getTables();
-  return tables.some(({ name }) => name === "unfinishedDemo");
+  const { rows } =
+    await sql`SELECT FROM pg_tables WHERE tablename = 'unfinishedDemo'`.execute(
+      db,
+    );
+  return rows.length > 0;
 }
 
 async function hasMembers(db: Db): Promise<boolean> {

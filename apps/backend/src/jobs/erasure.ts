@@ -47,5 +47,10 @@ export async function eraseMember(
       .execute();
     await trx.deleteFrom("decisions").where("subject", "=", userId).execute();
     await trx.deleteFrom("users").where("id", "=", userId).execute();
+    await trx
+      .deleteFrom("gifts")
+      .where("fromUserId", "is", null)
+      .where("toUserId", "is", null)
+      .execute();
   });
 }

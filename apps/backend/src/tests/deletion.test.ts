@@ -154,6 +154,19 @@ describe("erasure", () => {
     ]);
   });
 
+  test("removes a gift once both its members have left", async ({
+    api,
+    member,
+    records: { friend },
+  }) => {
+    await member.delete("/me");
+    await friend.delete("/me");
+
+    await runJobs(api);
+
+    expect(await api.db.selectFrom("gifts").selectAll().execute()).toEqual([]);
+  });
+
   test("touches nobody who has stayed", async ({ api, member }) => {
     const before = await tablesHolding(api, member.id);
 
