@@ -1,4 +1,4 @@
-export type RefusalStatus =
+type RefusalStatus =
   400 | 401 | 403 | 404 | 409 | 410 | 413 | 415 | 422 | 429 | 503;
 
 /** A request that we turn down: a status, a stable word for programs and a sentence for the member. */

@@ -4,4 +4,3 @@ export const errorReplySchema = z.object({
   reason: z.string().describe("A stable word for programs"),
   message: z.string().describe("A sentence that the app shows"),
 });
-export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -17,6 +17,9 @@ export const countrySchema = z
   .toUpperCase()
   .regex(/^[A-Z]{2}$/, "Choose a country.");
 
+/** As it was scanned or typed. `barcodeReadings` judges its digits. */
+export const typedBarcodeSchema = z.string().max(100);
+
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 

@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { idSchema, instantSchema, textSchema } from "./fields.validator";
+import {
+  idSchema,
+  instantSchema,
+  textSchema,
+  typedBarcodeSchema,
+} from "./fields.validator";
 import { photoUrlSchema } from "./photo.validator";
 import { reportSchema } from "./report.validator";
 import { memberReviewSchema } from "./review.validator";
@@ -59,7 +64,7 @@ export type SuggestionRuling = z.infer<typeof suggestionRulingSchema>;
 export const spiritEntrySchema = spiritFactsSchema.extend({
   officialNotes: textSchema(1000).nullable(),
   imageUrl: photoUrlSchema.nullable(),
-  barcodes: z.array(z.string().max(100)).max(200),
+  barcodes: z.array(typedBarcodeSchema).max(200),
 });
 
 export const spiritFixSchema = spiritEntrySchema.partial();

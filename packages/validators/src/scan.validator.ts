@@ -1,5 +1,9 @@
 import { z } from "zod";
-import { idSchema, instantSchema } from "./fields.validator";
+import {
+  idSchema,
+  instantSchema,
+  typedBarcodeSchema,
+} from "./fields.validator";
 import { photoUrlSchema } from "./photo.validator";
 import { optionalPositionFields } from "./position.validator";
 import { spiritSummarySchema } from "./spirit.validator";
@@ -12,7 +16,7 @@ const scanModeSchema = z.enum(["label", "barcode"]);
 export type ScanMode = z.infer<typeof scanModeSchema>;
 
 export const barcodeScanSchema = z.object({
-  barcode: z.string().max(100),
+  barcode: typedBarcodeSchema,
   symbology: z.enum(SYMBOLOGIES).optional(),
   ...optionalPositionFields,
 });

@@ -1,9 +1,11 @@
 import { z } from "zod";
-import { idSchema, instantSchema } from "./fields.validator";
+import {
+  idSchema,
+  instantSchema,
+  typedBarcodeSchema,
+} from "./fields.validator";
 import { photoUrlSchema } from "./photo.validator";
 import { spiritFactsSchema, spiritSummarySchema } from "./spirit.validator";
-
-const typedBarcodeSchema = z.string().max(100);
 
 export const suggestedFactsSchema = spiritFactsSchema.pick({
   name: true,

@@ -5,16 +5,15 @@ import type {
   GiftsByGiver,
 } from "@copita/validators/gift";
 import type { List, Page } from "@copita/validators/page";
-import type { MemberName } from "@copita/validators/user";
 import {
   type Expression,
   expressionBuilder,
-  type RawBuilder,
   type SelectQueryBuilder,
   type SqlBool,
 } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Db, Tables } from "@/schema/tables";
+import { memberNameOf } from "./member-names";
 import { readNewestFirst } from "./newest-first";
 import { spiritSummaryOf } from "./spirits.controller";
 
@@ -27,8 +26,8 @@ const offeredBottle = eb
   .where("gifts.state", "=", "pending");
 
 const NESTED_FIELDS = [
-  nameOf("gifts.fromUserId").as("giver"),
-  nameOf("gifts.toUserId").as("recipient"),
+  memberNameOf("gifts.fromUserId").as("giver"),
+  memberNameOf("gifts.toUserId").as("recipient"),
   spiritSummaryOf("gifts.spiritId").as("spirit"),
   jsonObjectFrom(offeredBottle).as("bottle"),
 ] as const;
@@ -82,16 +81,4 @@ function selectGifts(db: Db): SelectQueryBuilder<Tables, "gifts", Gift> {
 
 function isWaitingFor(userId: string): Expression<SqlBool> {
   return eb.and({ toUserId: userId, state: "pending" });
-}
-
-function nameOf(
-  party: "gifts.fromUserId" | "gifts.toUserId",
-): RawBuilder<MemberName | null> {
-  return jsonObjectFrom(
-    eb
-      .selectFrom("users")
-      .select(["users.id", "displayName", "tag"])
-      .whereRef("users.id", "=", party)
-      .where("deletionRequestedAt", "is", null),
-  );
 }

@@ -51,14 +51,11 @@ export function readPick(
 ): Promise<GiftPick> {
   return db.transaction().execute(async (trx) => {
     const { sharedTaste } = await findRecipient(trx, parties);
+    const id = await resolveSpiritId(trx, spiritId, parties.fromUserId);
     const spirit = await trx
       .selectFrom("spirits")
       .select(SPIRIT_SUMMARY_COLUMNS)
-      .where(
-        "id",
-        "=",
-        await resolveSpiritId(trx, spiritId, parties.fromUserId),
-      )
+      .where("id", "=", id)
       .executeTakeFirstOrThrow();
     return toPick(spirit, sharedTaste);
   });

@@ -6,6 +6,7 @@ import type { MemberName } from "@copita/validators/user";
 import { type SelectQueryBuilder, type SqlBool, sql } from "kysely";
 import { notFound } from "@/errors";
 import type { Db, Tables } from "@/schema/tables";
+import { MEMBER_NAME_COLUMNS } from "./member-names";
 import { isMemberVisibleTo } from "./visibility";
 
 const RECENT_MEMBERS_SHOWN = 10;
@@ -58,7 +59,7 @@ function recipientsOpenTo(
 ): SelectQueryBuilder<Tables, "users", MemberName> {
   return db
     .selectFrom("users")
-    .select(["users.id", "displayName", "tag"])
+    .select(MEMBER_NAME_COLUMNS)
     .where("users.id", "!=", giverId)
     .where(isMemberVisibleTo(giverId));
 }

@@ -1,12 +1,12 @@
 import type { Gift, NewGift } from "@copita/validators/gift";
-import { sql } from "kysely";
 import { notFound, Refusal } from "@/errors";
+import { startOfUtcDay } from "@/schema/instants";
 import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { readGift } from "./gift-lists.controller";
 import { lockParties, tellOtherParty } from "./gift-parties";
 import { findRecipient } from "./gift-recipients.controller";
-import { resolveSpiritId } from "./spirits.controller";
+import { isInCatalog, resolveSpiritId } from "./spirits.controller";
 
 const GIFTS_PER_DAY = 20;
 
@@ -62,7 +62,12 @@ async function addGift(
   now: Date,
 ): Promise<string> {
   await findRecipient(trx, offering);
-  await refuseUnapprovedSpirit(trx, offering.spiritId);
+  if (!(await isInCatalog(trx, offering.spiritId)))
+    throw new Refusal(
+      422,
+      "spirit_pending",
+      "This bottle can be given once it is in the catalog.",
+    );
   await refuseOverDailyLimit(trx, offering.fromUserId, now);
 
   const { id } = await trx
@@ -81,25 +86,6 @@ async function addGift(
   return id;
 }
 
-async function refuseUnapprovedSpirit(
-  trx: Trx,
-  spiritId: string,
-): Promise<void> {
-  await trx
-    .selectFrom("spirits")
-    .select("id")
-    .where("id", "=", spiritId)
-    .where("status", "=", "active")
-    .executeTakeFirstOrThrow(
-      () =>
-        new Refusal(
-          422,
-          "spirit_pending",
-          "This bottle can be given once it is in the catalog.",
-        ),
-    );
-}
-
 async function refuseOverDailyLimit(
   trx: Trx,
   fromUserId: string,
@@ -109,11 +95,7 @@ async function refuseOverDailyLimit(
     .selectFrom("gifts")
     .select((eb) => eb.fn.countAll<number>().as("count"))
     .where("fromUserId", "=", fromUserId)
-    .where(
-      "createdAt",
-      ">=",
-      sql<string>`date_trunc('day', ${now}::timestamptz, 'UTC')`,
-    )
+    .where("createdAt", ">=", startOfUtcDay(now))
     .executeTakeFirstOrThrow();
   if (count < GIFTS_PER_DAY) return;
 

@@ -6,6 +6,7 @@ import {
 import type { Page, PageQuery } from "@copita/validators/page";
 import type { LxrEvent } from "@copita/validators/reward";
 import { sql } from "kysely";
+import { startOfUtcDay } from "@/schema/instants";
 import type { Db, Trx } from "@/schema/tables";
 import { readNewestFirst } from "./newest-first";
 import { lockUser } from "./users.controller";
@@ -84,11 +85,7 @@ async function scanLxrOn(trx: Trx, userId: string, day: Date): Promise<number> {
     .select(sql<number>`coalesce(sum(points), 0)`.as("total"))
     .where("userId", "=", userId)
     .where("reason", "=", "scan")
-    .where(
-      "createdAt",
-      ">=",
-      sql<string>`date_trunc('day', ${day}::timestamptz, 'UTC')`,
-    )
+    .where("createdAt", ">=", startOfUtcDay(day))
     .executeTakeFirstOrThrow();
   return total;
 }

@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { notFound } from "@/errors";
 import type { Db } from "@/schema/tables";
 import { EARNED_BADGES } from "./badges.controller";
+import { MEMBER_NAME_COLUMNS } from "./member-names";
 import { isMemberVisibleTo } from "./visibility";
 
 const REVIEW_COUNT = sql<number>`(SELECT count(*) FROM reviews WHERE "userId" = users.id AND state = 'visible')`;
@@ -15,7 +16,7 @@ export async function readMemberCard(
 ): Promise<MemberCard> {
   const { lxr, ...member } = await db
     .selectFrom("users")
-    .select(["id", "displayName", "tag", "lxr"])
+    .select([...MEMBER_NAME_COLUMNS, "lxr"])
     .select([EARNED_BADGES.as("badges"), REVIEW_COUNT.as("reviewCount")])
     .where("id", "=", memberId)
     .where(isMemberVisibleTo(viewerId))

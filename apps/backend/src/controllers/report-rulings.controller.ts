@@ -7,6 +7,7 @@ import { cancelPendingGifts } from "./gift-answers.controller";
 import { pushSilently } from "./push.controller";
 import { decideOnReview } from "./review-reports.controller";
 import { endSessionsOf } from "./sessions.controller";
+import { erasePositions } from "./sightings.controller";
 
 interface RulingOnMember {
   moderatorId: string;
@@ -84,5 +85,6 @@ async function applyMemberRuling(
   if (!suspends) return [];
 
   await endSessionsOf(trx, memberId);
+  await erasePositions(trx, memberId);
   return cancelPendingGifts(trx, memberId);
 }

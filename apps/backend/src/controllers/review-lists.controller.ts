@@ -6,6 +6,7 @@ import type {
 } from "@copita/validators/review";
 import type { MemberName } from "@copita/validators/user";
 import { type Nullable, type SelectQueryBuilder, sql } from "kysely";
+import { isoTextOf } from "@/schema/instants";
 import type { Db, Tables } from "@/schema/tables";
 import { readNewestFirst } from "./newest-first";
 import { spiritSummaryOf } from "./spirits.controller";
@@ -19,13 +20,6 @@ type ReviewsAndAuthors = Omit<Tables, "users"> & {
   users: Nullable<Tables["users"]>;
 };
 
-// Spelled as in every other reply. Within JSON, PostgreSQL would use its own time zone.
-const DATE_COLUMNS = (["createdAt", "updatedAt"] as const).map((column) =>
-  sql<string>`to_char(${sql.id("reviews", column)} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(
-    column,
-  ),
-);
-
 const ANONYMOUS_COLUMNS = [
   "reviews.id",
   "reviews.spiritId",
@@ -35,7 +29,8 @@ const ANONYMOUS_COLUMNS = [
   "reviews.palate",
   "reviews.finish",
   "reviews.state",
-  ...DATE_COLUMNS,
+  isoTextOf("reviews.createdAt").as("createdAt"),
+  isoTextOf("reviews.updatedAt").as("updatedAt"),
 ] as const;
 
 // All three are null for an author who has left, since any of them could identify that person.

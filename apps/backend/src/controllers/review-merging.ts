@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from "kysely";
 import type { Trx } from "@/schema/tables";
 import { recomputeAggregates } from "./aggregates.controller";
-import { settleReviewLxr } from "./review-lxr";
+import { settleReviewEffects } from "./review-effects";
 
 /** Moves reviews between two locked spirits. A member who reviewed both keeps one. */
 export async function moveReviews(
@@ -21,7 +21,7 @@ export async function moveReviews(
     .execute();
 
   for (const review of superseded) {
-    await settleReviewLxr(trx, { ...review, state: "deleted" }, now);
+    await settleReviewEffects(trx, { ...review, state: "deleted" }, now);
     await trx.deleteFrom("reviews").where("id", "=", review.id).execute();
   }
 

@@ -1,24 +1,16 @@
 import type { ReportReason } from "@copita/validators/report";
 import type { OwnReview } from "@copita/validators/review";
-import type { Selectable } from "kysely";
 import { notFound, Refusal } from "@/errors";
-import type { Tables, Trx } from "@/schema/tables";
+import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { lockSpirit, recomputeAggregates } from "./aggregates.controller";
 import { awardBadges, REVIEW_MEASURES } from "./badges.controller";
-import { countTry, type RateLimit } from "./rate-limits";
-import { settleReviewLxr } from "./review-lxr";
+import { countTry } from "./rate-limits";
+import { type ReviewRow, settleReviewEffects } from "./review-effects";
+import { REPORTS_PER_MEMBER } from "./safety.controller";
 import { lockUser } from "./users.controller";
 
-type ReviewRow = Selectable<Tables["reviews"]>;
-
 const REPORTS_THAT_HIDE = 3;
-
-const REPORTS_PER_MEMBER: RateLimit = {
-  name: "review-reports",
-  tries: 50,
-  perMinutes: 24 * 60,
-};
 
 export async function reportReview(
   services: Services,
@@ -120,6 +112,6 @@ async function setStanding(
     .where("id", "=", review.id)
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound("review"));
-  await settleReviewLxr(trx, changed, now);
+  await settleReviewEffects(trx, changed, now);
   await recomputeAggregates(trx, review.spiritId);
 }

@@ -8,7 +8,7 @@ import { lockSpirit, recomputeAggregates } from "./aggregates.controller";
 import { awardBadges, REVIEW_MEASURES } from "./badges.controller";
 import { findOwnPhoto } from "./photos.controller";
 import { OWN_REVIEW_COLUMNS } from "./review-lists.controller";
-import { settleReviewLxr } from "./review-lxr";
+import { type ReviewRow, settleReviewEffects } from "./review-effects";
 import { recordSighting } from "./sightings.controller";
 import { resolveSpiritId } from "./spirits.controller";
 import { lockUser } from "./users.controller";
@@ -40,19 +40,19 @@ export function postReview(
     if (post.photoUrl) await findOwnPhoto(trx, userId, post.photoUrl);
 
     await lockUser(trx, userId);
-    const id = await saveReview(trx, userId, { ...post, spiritId }, now());
-    await recomputeAggregates(trx, spiritId);
-    await awardBadges(trx, userId, REVIEW_MEASURES);
+    const review = await saveReview(trx, userId, { ...post, spiritId }, now());
     await recordSighting(
       trx,
-      { userId, spiritId, sourceId: id, lat: post.lat, lng: post.lng },
+      { userId, spiritId, sourceId: review.id, lat: post.lat, lng: post.lng },
       now(),
     );
-
+    await settleReviewEffects(trx, review, now());
+    await recomputeAggregates(trx, spiritId);
+    await awardBadges(trx, userId, REVIEW_MEASURES);
     return trx
       .selectFrom("reviews")
       .select(OWN_REVIEW_COLUMNS)
-      .where("id", "=", id)
+      .where("id", "=", review.id)
       .executeTakeFirstOrThrow();
   });
 }
@@ -94,12 +94,12 @@ export async function deleteReviewsBy(
   if (spirits.length > 0) await deleteReviewsBy(trx, userId, now);
 }
 
-async function saveReview(
+function saveReview(
   trx: Trx,
   userId: string,
   post: ReviewPost,
   now: Date,
-): Promise<string> {
+): Promise<ReviewRow> {
   const content = {
     rating: post.rating,
     aroma: post.aroma && hasAroma(post.aroma) ? post.aroma : null,
@@ -109,7 +109,7 @@ async function saveReview(
     photoUrl: post.photoUrl ?? null,
     updatedAt: now,
   };
-  const review = await trx
+  return trx
     .insertInto("reviews")
     .values({ ...content, userId, spiritId: post.spiritId, createdAt: now })
     .onConflict((conflict) =>
@@ -121,8 +121,6 @@ async function saveReview(
     )
     .returningAll()
     .executeTakeFirstOrThrow();
-  await settleReviewLxr(trx, review, now);
-  return review.id;
 }
 
 /** The row stays, without what the member wrote, so that its reports still count if they write it again. */
@@ -142,11 +140,6 @@ async function emptyReview(
     .executeTakeFirst();
   if (!review) return;
 
-  await settleReviewLxr(trx, review, now);
+  await settleReviewEffects(trx, review, now);
   await recomputeAggregates(trx, spiritId);
-  await trx
-    .deleteFrom("sightings")
-    .where("userId", "=", userId)
-    .where("sourceId", "=", review.id)
-    .execute();
 }

@@ -9,8 +9,9 @@ import { MEMBER_NAME_COLUMNS } from "./member-names";
 import { pushSilently } from "./push.controller";
 import { countTry, type RateLimit } from "./rate-limits";
 
-const REPORTS_PER_MEMBER: RateLimit = {
-  name: "member-reports",
+/** Of members and of reviews together. */
+export const REPORTS_PER_MEMBER: RateLimit = {
+  name: "reports",
   tries: 50,
   perMinutes: 24 * 60,
 };

@@ -1,41 +1,17 @@
-import { sureCandidate } from "@copita/common/candidates";
-import type { List } from "@copita/validators/page";
-import type { Position } from "@copita/validators/position";
 import type {
   BarcodeScan,
   LabelScan,
-  RecentScan,
-  ScanChoice,
-  ScanMode,
   ScanResult,
 } from "@copita/validators/scan";
-import { notFound } from "@/errors";
-import type { Db, Trx } from "@/schema/tables";
 import type { Services } from "@/services";
-import { awardBadges } from "./badges.controller";
 import {
   guessFromLooseName,
   readBarcode,
   spiritsWithBarcode,
 } from "./barcodes.controller";
-import { awardLxr } from "./lxr.controller";
 import { findOwnPhoto } from "./photos.controller";
-import { recordSighting } from "./sightings.controller";
-import {
-  resolveSpiritId,
-  spiritSummaryOf,
-  withActiveSpirits,
-} from "./spirits.controller";
-import { lockUser } from "./users.controller";
-
-const RECENT_SCANS_SHOWN = 50;
-
-type Findings = Omit<ScanResult, "scanId">;
-
-interface Scan extends Partial<Position> {
-  userId: string;
-  mode: ScanMode;
-}
+import { type Findings, recordScan } from "./scan-events.controller";
+import { withActiveSpirits } from "./spirits.controller";
 
 export async function scanBarcode(
   services: Services,
@@ -68,45 +44,6 @@ export async function scanLabel(
   return recordScan(services, { userId, mode: "label", ...position }, findings);
 }
 
-/** The member says which bottle a scan showed. Choosing again corrects it and earns nothing more. */
-export async function chooseScannedSpirit(
-  { db, now }: Services,
-  userId: string,
-  scanId: string,
-  choice: ScanChoice,
-): Promise<void> {
-  await db
-    .transaction()
-    .execute((trx) => identify(trx, { userId, scanId, ...choice }, now()));
-}
-
-/** The latest scan of each spirit that the member identified. */
-export async function listRecentScans(
-  db: Db,
-  userId: string,
-): Promise<List<RecentScan>> {
-  const latestPerSpirit = db
-    .selectFrom("scanEvents")
-    .distinctOn("spiritId")
-    .selectAll()
-    .where("userId", "=", userId)
-    .where("spiritId", "is not", null)
-    .orderBy("spiritId")
-    .orderBy("createdAt", "desc");
-  const items = await db
-    .selectFrom(latestPerSpirit.as("scans"))
-    .select([
-      "id",
-      "mode",
-      "createdAt",
-      spiritSummaryOf("scans.spiritId").as("spirit"),
-    ])
-    .orderBy("createdAt", "desc")
-    .limit(RECENT_SCANS_SHOWN)
-    .execute();
-  return { items };
-}
-
 async function readLabel(
   { db, mediaStore, recognizer }: Services,
   userId: string,
@@ -128,60 +65,4 @@ async function readLabel(
     ({ spirit, confidence }) => ({ spirit, confidence, bottleMl: null }),
   );
   return { candidates, unknownBarcode: barcode, tooLittleText };
-}
-
-function recordScan(
-  { db, now }: Services,
-  { userId, mode, ...position }: Scan,
-  findings: Findings,
-): Promise<ScanResult> {
-  return db.transaction().execute(async (trx) => {
-    const { id: scanId } = await trx
-      .insertInto("scanEvents")
-      .values({
-        userId,
-        mode,
-        confidence: findings.candidates[0]?.confidence,
-        createdAt: now(),
-      })
-      .returning("id")
-      .executeTakeFirstOrThrow();
-
-    const sure = sureCandidate(findings.candidates);
-    if (sure)
-      await identify(
-        trx,
-        { userId, scanId, spiritId: sure.spirit.id, ...position },
-        now(),
-      );
-    return { scanId, ...findings };
-  });
-}
-
-async function identify(
-  trx: Trx,
-  {
-    userId,
-    scanId,
-    ...choice
-  }: ScanChoice & { userId: string; scanId: string },
-  now: Date,
-): Promise<void> {
-  const spiritId = await resolveSpiritId(trx, choice.spiritId, userId);
-  await lockUser(trx, userId);
-  await trx
-    .updateTable("scanEvents")
-    .set({ spiritId })
-    .where("id", "=", scanId)
-    .where("userId", "=", userId)
-    .returning("id")
-    .executeTakeFirstOrThrow(() => notFound("scan"));
-
-  await awardLxr(trx, { userId, reason: "scan", sourceId: scanId }, now);
-  await awardBadges(trx, userId, ["spiritsScanned"]);
-  await recordSighting(
-    trx,
-    { ...choice, userId, spiritId, sourceId: scanId },
-    now,
-  );
 }

@@ -10,7 +10,7 @@ import { ranksFor } from "@/search/spirit-order";
 import {
   ACTIVE_SPIRITS,
   matchesOf,
-  readSpiritPage,
+  readPageOfSpirits,
   topMatchesOf,
 } from "@/search/spirit-pages";
 import { hasTerms, startOf } from "@/search/tsquery";
@@ -33,7 +33,7 @@ export async function listSpirits(
     query.sort === "match" ? (await readUser(db, userId)).taste : {};
   if (query.q === "") {
     const ranks = ranksFor(query.sort, null, taste);
-    return readSpiritPage(db, ACTIVE_SPIRITS, ranks, query);
+    return readPageOfSpirits(db, ACTIVE_SPIRITS, ranks, query);
   }
 
   const words = searchWords(query.q);
@@ -53,7 +53,7 @@ async function searchFor(
   if (search.sort === "popularity" && isBroad(words.join(" "))) {
     const ranks = ranksFor(search.sort, typed, search.taste);
     const rows = topMatchesOf(typed, search.limit + 1);
-    const top = await readSpiritPage(db, rows, ranks, search);
+    const top = await readPageOfSpirits(db, rows, ranks, search);
     if (top.nextCursor) return top;
   }
 
@@ -81,7 +81,7 @@ function readMatches(
   search: Search,
 ): Promise<Results> {
   const ranks = ranksFor(search.sort, readings, search.taste);
-  return readSpiritPage(db, matchesOf(readings), ranks, search);
+  return readPageOfSpirits(db, matchesOf(readings), ranks, search);
 }
 
 /**

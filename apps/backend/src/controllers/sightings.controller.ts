@@ -35,6 +35,17 @@ export async function recordSighting(
     .execute();
 }
 
+export async function forgetSighting(
+  db: Db,
+  { userId, sourceId }: Pick<Sighting, "userId" | "sourceId">,
+): Promise<void> {
+  await db
+    .deleteFrom("sightings")
+    .where("userId", "=", userId)
+    .where("sourceId", "=", sourceId)
+    .execute();
+}
+
 export async function erasePositions(db: Db, userId: string): Promise<void> {
   await db.deleteFrom("sightings").where("userId", "=", userId).execute();
 }

@@ -54,6 +54,10 @@ export async function withActiveSpirits<Entry extends { spiritId: string }>(
   });
 }
 
+export async function isInCatalog(db: Db, spiritId: string): Promise<boolean> {
+  return (await withActiveSpirits(db, [{ spiritId }])).length > 0;
+}
+
 /**
  * The id that a member's write should name: the spirit's own, or its survivor's after a merge.
  * The lock keeps a merge (which locks FOR UPDATE) from passing the write by.

@@ -6,13 +6,14 @@ import type {
   Suggestion,
 } from "@copita/validators/suggestion";
 import { Refusal } from "@/errors";
-import type { Db } from "@/schema/tables";
+import type { Db, Trx } from "@/schema/tables";
 import { searchColumns } from "@/search/search-columns";
 import type { Services } from "@/services";
 import { readBarcode } from "./barcodes.controller";
 import { findOwnPhoto } from "./photos.controller";
 import { countTry, type RateLimit } from "./rate-limits";
 import {
+  isInCatalog,
   resolveSpiritId,
   spiritSummaryOf,
   withActiveSpirits,
@@ -56,30 +57,13 @@ export async function suggestSpirit(
       .executeTakeFirst();
     if (repeated) return repeated;
 
-    const facts: SpiritFacts = {
-      ...suggested,
-      producer: suggested.producer || null,
-      style: null,
-      region: null,
-      ageYears: null,
-    };
-    const spirit = await trx
-      .insertInto("spirits")
-      .values({
-        ...facts,
-        ...searchColumns(facts),
-        status: "pending",
-        ownerId: userId,
-      })
-      .returning("id")
-      .executeTakeFirstOrThrow();
     return trx
       .insertInto("suggestions")
       .values({
         id,
         userId,
         kind: "spirit",
-        spiritId: spirit.id,
+        spiritId: await addPendingSpirit(trx, userId, suggested),
         barcode: storedBarcode,
         photoUrl,
         createdAt: services.now(),
@@ -104,8 +88,7 @@ export async function suggestBarcode(
 
   return services.db.transaction().execute(async (trx) => {
     const spiritId = await resolveSpiritId(trx, suggestion.spiritId, userId);
-    const [listed] = await withActiveSpirits(trx, [{ spiritId }]);
-    if (!listed)
+    if (!(await isInCatalog(trx, spiritId)))
       throw new Refusal(
         409,
         "spirit_pending",
@@ -165,4 +148,24 @@ async function admitSuggestion(
 ): Promise<void> {
   await countTry(services, SUGGESTIONS_PER_MEMBER, userId);
   if (photoUrl) await findOwnPhoto(services.db, userId, photoUrl);
+}
+
+async function addPendingSpirit(
+  trx: Trx,
+  ownerId: string,
+  suggested: Omit<SpiritFacts, "style" | "region" | "ageYears">,
+): Promise<string> {
+  const facts: SpiritFacts = {
+    ...suggested,
+    producer: suggested.producer || null,
+    style: null,
+    region: null,
+    ageYears: null,
+  };
+  const { id } = await trx
+    .insertInto("spirits")
+    .values({ ...facts, ...searchColumns(facts), status: "pending", ownerId })
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return id;
 }

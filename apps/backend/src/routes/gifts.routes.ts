@@ -17,7 +17,6 @@ import {
 import { sendGift } from "@/controllers/gift-sending.controller";
 import { answers, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
-import { giftRecipientsRoutes } from "./gift-recipients.routes";
 import { createRouter, type Router } from "./router";
 
 const send = createRoute({
@@ -64,7 +63,6 @@ const ANSWERS = [
 export function giftsRoutes(services: Services): Router {
   const { db } = services;
   const router = createRouter();
-  router.route("/", giftRecipientsRoutes(services));
 
   router.openapi(send, async (c) =>
     c.json(

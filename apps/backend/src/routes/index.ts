@@ -7,6 +7,7 @@ import { cellarRoutes } from "./cellar.routes";
 import { cellarImportRoutes } from "./cellar-import.routes";
 import { cocktailsRoutes } from "./cocktails.routes";
 import { codesRoutes } from "./codes.routes";
+import { giftRecipientsRoutes } from "./gift-recipients.routes";
 import { giftsRoutes } from "./gifts.routes";
 import { healthRoutes } from "./health.routes";
 import { meRoutes } from "./me.routes";
@@ -40,6 +41,7 @@ export const MEMBER_ROUTERS: Routes[] = [
   cellarRoutes,
   reviewsRoutes,
   rewardsRoutes,
+  giftRecipientsRoutes,
   giftsRoutes,
   membersRoutes,
   safetyRoutes,

@@ -11,9 +11,8 @@ import { createRoute } from "@hono/zod-openapi";
 import {
   chooseScannedSpirit,
   listRecentScans,
-  scanBarcode,
-  scanLabel,
-} from "@/controllers/scans.controller";
+} from "@/controllers/scan-events.controller";
+import { scanBarcode, scanLabel } from "@/controllers/scans.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

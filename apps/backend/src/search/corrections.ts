@@ -8,7 +8,7 @@ const CORRECTABLE_WORD = /^[a-z]{3,30}$/;
 const SHORTEST_GUESSED_WORD = 5;
 
 /** What a word may have been meant as, in tsquery form. */
-export interface Corrections {
+interface Corrections {
   slips: string[];
   soundAlikes: string[];
 }

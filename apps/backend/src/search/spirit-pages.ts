@@ -45,7 +45,7 @@ export function topMatchesOf(
 }
 
 /** One page of the `rows` that pass the filters, sorted by `ranks` and then by name. */
-export async function readSpiritPage(
+export async function readPageOfSpirits(
   db: Db,
   rows: SpiritRows,
   ranks: Rank[],

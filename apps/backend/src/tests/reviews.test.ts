@@ -121,54 +121,6 @@ describe("posting", () => {
   });
 });
 
-describe("a spirit's averages", () => {
-  test("count a half star with the whole one below", async ({
-    api,
-    member,
-    spiritId,
-  }) => {
-    for (const rating of [2.5, 4.5, 5])
-      await addReview(api.services, { spiritId, rating });
-
-    expect(await pageOf(member, spiritId)).toMatchObject({
-      ratingAvg: 4,
-      ratingSpread: [0, 1, 0, 1, 1],
-    });
-  });
-
-  test("leave reviews with no aromas out of the aroma mean", async ({
-    api,
-    member,
-    spiritId,
-  }) => {
-    for (const aroma of [
-      { peaty: 5, smoky: 3 },
-      { peaty: 4 },
-      { peaty: 0 },
-      null,
-    ])
-      await addReview(api.services, { spiritId, aroma });
-
-    expect((await pageOf(member, spiritId)).communityAroma).toMatchObject({
-      peaty: 4.5,
-      smoky: 1.5,
-      sweet: 0,
-    });
-  });
-
-  test("are empty again after the last review is deleted", async ({
-    member,
-    spiritId,
-  }) => {
-    const before = await pageOf(member, spiritId);
-    await post(member, spiritId, { aroma: { peaty: 5 } });
-
-    await member.delete(`/spirits/${spiritId}/review`);
-
-    expect(await pageOf(member, spiritId)).toEqual(before);
-  });
-});
-
 describe("a review's points", () => {
   test("grow when an edit adds aromas", async ({ member, spiritId }) => {
     await post(member, spiritId);

@@ -33,6 +33,21 @@ test("a member who reviewed both keeps their later review", async ({
   });
 });
 
+test("the review that is dropped gives its points back", async ({
+  api,
+  member,
+  moderator,
+  twin,
+  survivor,
+}) => {
+  await addReview(api.services, { spiritId: twin.id, userId: member.id });
+  await addReview(api.services, { spiritId: survivor.id, userId: member.id });
+
+  await merge(moderator, twin, survivor);
+
+  expect((await member.get("/me")).body.lxr).toBe(20);
+});
+
 test("a removed review does not take the place of an earlier one that stands", async ({
   api,
   member,

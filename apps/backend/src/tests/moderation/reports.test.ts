@@ -1,6 +1,7 @@
 import { SILENT_PUSH } from "@copita/validators/push";
 import { describe, expect } from "vitest";
 import { addGift } from "../fixtures/gifts";
+import { listSightings } from "../fixtures/nearby";
 import { addReview, addReviewReports } from "../fixtures/reviews";
 import { addSuggestion } from "../fixtures/suggestions";
 import type { Client } from "../support/client";
@@ -90,6 +91,14 @@ describe("a ruling on a review", () => {
     ).toBe(count);
   });
 
+  test("to remove takes it out of Nearby", async ({ api, moderator }) => {
+    const review = await addReview(api.services, { lat: 55.95, lng: -3.19 });
+
+    await rule(moderator, `reviews/${review.id}`, "remove");
+
+    expect(await listSightings(api.services)).toEqual([]);
+  });
+
   test("records who made it", async ({ api, moderator }) => {
     const review = await addHiddenReview(api);
 
@@ -175,6 +184,17 @@ describe("a suspension", () => {
     await member.post(`/members/${suspended.id}/reports`, { reason: "spam" });
 
     expect(await queueOf(moderator)).toEqual([]);
+  });
+
+  test("takes the member's activity out of Nearby", async ({
+    api,
+    moderator,
+  }) => {
+    const review = await addReview(api.services, { lat: 55.95, lng: -3.19 });
+
+    await rule(moderator, `members/${review.userId}`, "suspend");
+
+    expect(await listSightings(api.services)).toEqual([]);
   });
 
   test("is listed, so that it can be lifted", async ({ member, moderator }) => {

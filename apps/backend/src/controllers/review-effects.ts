@@ -1,11 +1,14 @@
-import type { OwnReview } from "@copita/validators/review";
-import type { Trx } from "@/schema/tables";
+import type { Selectable } from "kysely";
+import type { Tables, Trx } from "@/schema/tables";
 import { awardLxr, revokeLxr } from "./lxr.controller";
+import { forgetSighting } from "./sightings.controller";
 
-/** Brings the author's points in line with the review as it now stands, whatever changed. */
-export async function settleReviewLxr(
+export type ReviewRow = Selectable<Tables["reviews"]>;
+
+/** Brings the author's points and Nearby in line with the review as it now stands, whatever changed. */
+export async function settleReviewEffects(
   trx: Trx,
-  review: Pick<OwnReview, "id" | "userId" | "aroma" | "state" | "hiddenBy">,
+  review: ReviewRow,
   now: Date,
 ): Promise<void> {
   const { id: sourceId, userId } = review;
@@ -21,4 +24,5 @@ export async function settleReviewLxr(
     if (isEarned) await awardLxr(trx, { userId, reason, sourceId }, now);
     else await revokeLxr(trx, { userId, reason, sourceId });
   }
+  if (!stands) await forgetSighting(trx, { userId, sourceId });
 }
