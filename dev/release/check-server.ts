@@ -63,6 +63,7 @@ async function checkRunningServer(): Promise<void> {
     );
     await check("signs a member up over TLS", () => signsUp(api));
     await check("recognises a label", () => recognisesLabel(api));
+    await check("reads a spreadsheet", () => readsSpreadsheet(api));
     await check("appoints a moderator", () => appointsModerator(api));
     await check("stops cleanly", async () =>
       assert.equal(await server.stop(), 0),
@@ -105,6 +106,13 @@ async function recognisesLabel(api: AxiosInstance): Promise<void> {
   const upload = await api.post("/media", form);
   const { data } = await api.post("/scan/label", { photoUrl: upload.data.url });
   assert.match(data.candidates[0].spirit.name, /^Laphroaig 10/);
+}
+
+async function readsSpreadsheet(api: AxiosInstance): Promise<void> {
+  const form = new FormData();
+  form.set("file", new File(["Name\nGlen Test"], "bottles.csv"));
+  const { data } = await api.post("/cellar/import/preview", form);
+  assert.equal(data.rows[0].name, "Glen Test");
 }
 
 async function appointsModerator(api: AxiosInstance): Promise<void> {

@@ -28,7 +28,7 @@ export const COLUMNS_THAT_KEEP_A_SPIRIT = [
 
 export async function cleanUp(services: Services): Promise<void> {
   await removeExpiredRows(services);
-  await removeOwnerlessPendingSpirits(services);
+  await removeUnusedPendingSpirits(services);
   await removeUnusedPhotos(services);
 }
 
@@ -58,12 +58,11 @@ async function removeExpiredRows({ db, now }: Services): Promise<void> {
     .execute();
 }
 
-/** A pending spirit is seen by its author alone, so nobody sees it once they are erased. */
-async function removeOwnerlessPendingSpirits({ db }: Services): Promise<void> {
+/** Those left behind by an erased member or an undone import. */
+async function removeUnusedPendingSpirits({ db }: Services): Promise<void> {
   await db
     .deleteFrom("spirits")
     .where("status", "=", "pending")
-    .where("ownerId", "is", null)
     .where(isInNoneOf(COLUMNS_THAT_KEEP_A_SPIRIT, "spirits.id"))
     .execute();
 }

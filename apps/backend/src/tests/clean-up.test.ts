@@ -5,6 +5,7 @@ import { expect } from "vitest";
 import { startJobs } from "@/jobs";
 import { cleanUp } from "@/jobs/clean-up";
 import type { Tables } from "@/schema/tables";
+import { addCellarItem } from "./fixtures/cellar";
 import { addSpirit } from "./fixtures/spirits";
 import { uploadPhoto } from "./support/photos";
 import { test } from "./support/test";
@@ -91,15 +92,16 @@ test("only expired sessions are removed", async ({ api }) => {
   expect(await rowsOf(api, "sessions")).toMatchObject([{ userId: later.id }]);
 });
 
-test("a pending spirit goes only once its author has", async ({
+test("a pending spirit goes once no cellar holds it", async ({
   api,
   member,
 }) => {
-  await addSpirit(api, { status: "pending", ownerId: null });
+  await addSpirit(api, { status: "pending", ownerId: member.id });
   const { id } = await addSpirit(api, {
     status: "pending",
     ownerId: member.id,
   });
+  await addCellarItem(api, { userId: member.id, spiritId: id });
 
   await cleanUpAfter(api, 0);
 

@@ -3,6 +3,7 @@ import { basename } from "node:path";
 import { addDays } from "date-fns/addDays";
 import { signInCodeIn } from "../../../../../dev/stand-ins/server/mailbox";
 import { addCode } from "../fixtures/codes";
+import { addImport } from "../fixtures/imports";
 import { addReview } from "../fixtures/reviews";
 import { addSpirit } from "../fixtures/spirits";
 import { addRecords, KNOWN_BARCODE } from "./member-records";
@@ -31,6 +32,7 @@ export async function examplesAbout(api: TestApi, owner: TestMember) {
     cellar: bottle.id,
     codes: codeId,
     gifts: records.giftReceived.id,
+    imports: (await addImport(api.services, { userId: owner.id })).id,
     media: basename(photoUrl),
     members: owner.id,
     pours: records.pour.id,
@@ -66,6 +68,11 @@ export async function examplesAbout(api: TestApi, owner: TestMember) {
   const byRoute = {
     "PATCH /cellar/{id}": { state: "open" },
     "POST /auth/verify": { code: signInCodeIn(api.mailbox.sentTo(email)[0]) },
+    "POST /cellar/import": { remainingMl: 700 },
+    "POST /cellar/import/preview": {
+      file: new File(["Name\nGlen Test"], "bottles.csv"),
+      roles: "name",
+    },
     "POST /gifts/{id}/cancel": { id: records.giftSent.id },
     "POST /members/{id}/reports": { id: friend.id },
     "POST /moderation/codes": { code: "FAIR", kind: "tradeshow" },
