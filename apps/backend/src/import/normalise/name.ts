@@ -32,7 +32,8 @@ const BRACKETS = /\(([^)]*)\)?/g;
 const FORMER_NAME = /^\s*(was|formerly|aka)\b/i;
 const BOTTLE_SIZE =
   /(?<![\d.])(\d+ ?(ml|cl)|(1|3|\d?[.,]\d+) ?(l|lt|ltr|liter)|1\.75|750|375)\b/gi;
-const BOTTLE_SHAPE = / (round|square|(?<!to )glass)( giftbox| pet| mini)?\s*$/i;
+const BOTTLE_SHAPE =
+  / (round|square|(?<!to )glass)( gift ?box| btl| pet| mini)?\s*$/i;
 const MONTHS_AND_DAYS = /\b\d+ ?MOS? \d+ ?DAYS?\b/gi;
 /** "L ARTISAN", "D ORO". */
 const LOST_APOSTROPHE = /(?<=^|\w\w )([DL]) (?=[AEIOU]\w)/g;

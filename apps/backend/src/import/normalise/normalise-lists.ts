@@ -44,7 +44,7 @@ export function normaliseLists(lists: ProductList[]): {
     (draft) => reasonToDrop(draft.row, draft.words, draft.shelf) ?? draft,
   );
   return {
-    listings: repaired.filter(isDraft).map(toListing),
+    listings: withDistinctKeys(repaired.filter(isDraft).map(toListing)),
     drops: [...read, ...repaired].filter(
       (outcome) => typeof outcome === "string",
     ),
@@ -112,7 +112,7 @@ function toListing({
     abvPct: row.abvPct,
   });
   return {
-    key: [publisher, row.code, foldText(row.name), row.vintage ?? ""].join(":"),
+    key: [publisher, row.code, foldText(row.name), row.vintage].join(":"),
     source: publisher,
     file,
     code: row.code,
@@ -138,4 +138,16 @@ function toListing({
       .filter((barcode) => barcode !== null),
     notes: translateNotes(row.nose, row.palate),
   };
+}
+
+/** A later edition of a list can give one number and name to a bottle of another strength. */
+function withDistinctKeys(listings: Listing[]): Listing[] {
+  const firstStrengths = new Map(
+    listings.toReversed().map(({ key, abvPct }) => [key, abvPct]),
+  );
+  return listings.map((listing) =>
+    firstStrengths.get(listing.key) === listing.abvPct
+      ? listing
+      : { ...listing, key: `${listing.key}:${listing.abvPct}` },
+  );
 }

@@ -4,6 +4,7 @@ import { nounOf } from "../normalise/families";
 import type { Listing } from "../normalise/listing";
 import { phraseBook, replacePhrases } from "../normalise/phrases";
 import { keySet, textOf, toWord, toWords, type Word } from "../normalise/words";
+import { FILLER_WORDS } from "../tables/comparison";
 import {
   BRAND_SUFFIXES,
   LONG_WINDED,
@@ -19,6 +20,7 @@ const SHORTER_WORDINGS = phraseBook(
 );
 const SCOTCH_WORDS = keySet(SCOTCH_DESCRIPTIONS);
 const SUFFIXES = keySet(BRAND_SUFFIXES);
+const FILLER = keySet(FILLER_WORDS);
 const LOOSE = keySet(LOOSE_ENDS);
 
 const MERIT = {
@@ -75,13 +77,13 @@ function tidy({ words, brand }: Listing): Word[] {
   );
 }
 
+/** Lists repeat words such as "Whiskey", where a label may well repeat "Double". */
 function withoutRepeats(words: Word[]): Word[] {
-  // A brand may repeat itself, as Bora Bora does.
+  const isRepeat = ({ key }: Word, index: number): boolean =>
+    words.findIndex((word) => word.key === key) < index;
   return words.filter(
-    ({ key }, index) =>
-      index < 2 ||
-      key.length <= 3 ||
-      words.findIndex((word) => word.key === key) === index,
+    (word, index) =>
+      !(FILLER.has(word.key) && !LOOSE.has(word.key) && isRepeat(word, index)),
   );
 }
 
@@ -92,10 +94,9 @@ function withoutWhatBrandSays(expression: Word[], brand: Brand): Word[] {
     second &&
     SUFFIXES.has(first.key) &&
     !["of", "edition", "series"].includes(second.key);
-  const brandKeys = toWords(brand.word.text).map(({ key }) => key);
-  const words = expression
-    .slice(hasSuffix ? 1 : 0)
-    .filter(({ key }) => key.length <= 3 || !brandKeys.includes(key));
+  const brandKeys = [brand.word.key, toWords(brand.word.text).at(-1)?.key];
+  const repeatsBrand = first && brandKeys.includes(first.key);
+  const words = expression.slice(hasSuffix || repeatsBrand ? 1 : 0);
 
   const isScotchMalt =
     brand.kind?.style === "single malt" && brand.country === "GB";

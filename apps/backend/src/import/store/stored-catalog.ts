@@ -88,9 +88,9 @@ export function spiritsToRecognise(
     listingKeys.map((key) => stored.idsByListing.get(key)),
   );
   const starterNames = groupBy(stored.starterNames, ({ spiritId }) => spiritId);
-  // Barcodes that came from these rows are no evidence about them.
+  // Barcodes that came from these lists, as the starter bottles' did, are no evidence about them.
   const ownBarcodes = groupBy(stored.barcodes, ({ spiritId }) =>
-    listedIds.has(spiritId) ? [] : spiritId,
+    listedIds.has(spiritId) || starterNames.has(spiritId) ? [] : spiritId,
   );
 
   return [...stored.spirits.values()]

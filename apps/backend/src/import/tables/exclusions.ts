@@ -8,7 +8,7 @@ export const PACK_WORDS = list(`
   presentförpackning, presentask, provlåda, miniatyrer, kalender, gavepakke, gaveeske, med glass
   family of brands, cooler, tubes, trio, flight
   pourer, with flask, with shot, with cup, with tin
-  mold, molds, towel, coasters, juicer, coupe, marg mix, traypack, piglets, spout, 50mls
+  mold, molds, socks, towel, coasters, juicer, coupe, marg mix, traypack, piglets, spout, 50mls
   bag, keg, stocking, wreath, ornaments, candy canes, disp, displ, party yard, window box, shot ski
   flavorites, 12 days, tasting experience, monsters of smoke
 `);

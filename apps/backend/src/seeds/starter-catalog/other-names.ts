@@ -8,7 +8,7 @@ Aberlour A'bunadh | Aberlour A'bunadh Cask Strength
 Absolut Elyx | Absolut Elyx Copper Crafted
 Absolut Mandrin | Absolut Mandarin
 Absolut Vanilia | Absolut Vanilla
-Absolut Vodka | Absolut Åhus Original | Absolut Colors | Absolut Haring | Absolut Warhol | Absolut Glimmer | Absolut Mosaic | Absolut Rainbow | Absolut Sequin | Absolut Unity | Absolut 2024 Warhol
+Absolut Vodka | Absolut Åhus Original | Absolut Colors | Absolut Haring | Absolut Warhol | Absolut Glimmer | Absolut Mosaic | Absolut Rainbow | Absolut Sequin | Absolut Unity | Absolut 2024 Warhol | Absolut Bar | Absolut 2014 Limited Edition | Absolut Limited Edition Mosaic | Absolut Rainbow Limited Edition | Absolut Unique Edition Kosher
 Alipús San Andrés | Alipús San Andrés Ensamble
 Amaro Montenegro | Amaro Montenegro Limited Edition
 Amrut Fusion | Amrut Fusion Single Malt India
@@ -26,7 +26,7 @@ Baileys Original Irish Cream | Baileys Irish Cream | Baileys Original
 The Balvenie Caribbean Cask 14 Year Old | The Balvenie 14 Year Old Caribbean Rum Cask
 Becherovka | Becherovka Karlsbader Becher
 Beefeater Pink Strawberry | Beefeater Pink
-Belvedere Vodka | Belvedere Organic | Belvedere Pure
+Belvedere Vodka | Belvedere Organic | Belvedere Pure | Belvedere Organic 6 Slim Format
 Black Velvet | Black Velvet 3 Year Old
 Blanton's Original Single Barrel | Blanton's | Blanton's Single Barrel
 Bombay Sapphire | Bombay Sapphire London Dry
@@ -38,6 +38,7 @@ Buchanan's DeLuxe 12 Year Old | Buchanan's DeLuxe
 Bulleit Rye | Bulleit 95 Rye | Bulleit Frontier Rye
 Bumbu The Original | Bumbu Rum | Bumbu Craft Rum
 Bunnahabhain 12 Year Old | Bunnahabhain 12 Year Old Un-Chillfiltered
+Bushmills Black Bush | Black Bush
 Bushmills Original | Bushmills
 Bénédictine D.O.M. | Bénédictine
 Cachaça 51 | Cachaça 51 Pirassununga
@@ -45,7 +46,7 @@ Campari | Campari Bitter
 Camus VSOP | Camus VSOP Elegance
 Canadian Club 1858 | Canadian Club
 Caorunn | Balmenach Caorunn
-Captain Morgan Original Spiced | Captain Morgan Spiced | Captain Morgan Spiced Gold | Captain Morgan Original Spiced Barrel
+Captain Morgan Original Spiced | Captain Morgan Spiced | Captain Morgan Spiced Gold | Captain Morgan Original Spiced Barrel | Captain Morgan Spiced M3GAN | Captain Morgan Special
 Captain Morgan Private Stock | Captain Morgan Private Stock Spiced
 Cardenal Mendoza Solera Gran Reserva | Cardenal Mendoza
 Chambord | Chambord Black Raspberry
@@ -55,7 +56,7 @@ Crystal Head Vodka | Crystal Head Camo | Crystal Head Bone Bottle | Crystal Head
 The Dalmore Cigar Malt Reserve | The Dalmore Cigar Malt
 The Dalmore King Alexander III | The Dalmore 1263 King Alexander
 Del Maguey Pechuga | Del Maguey Single Village Pechuga
-Del Maguey Vida | Del Maguey Vida de San Luis del Rio
+Del Maguey Vida | Del Maguey Vida de San Luis del Rio | Vida Mezcal
 Delamain Pale & Dry XO | Delamain Pale & Dry
 Dewar's 12 Year Old | Dewar's 12 Year Old Double Aged | Dewar's The Ancestor 12 Year Old Special Reserve
 Disaronno Originale | Disaronno Amaretto
@@ -74,13 +75,15 @@ Empress 1908 Indigo Gin | Empress 1908 Original | Empress Original 1908 | Victor
 Espolòn Añejo | Espolòn Añejo Bourbon Barrel
 Evan Williams Black Label | Evan Williams | Evan Williams Black
 Evan Williams Bottled-in-Bond | Evan Williams White Bottled-in-Bond | Evan Williams White Label
-Fireball Cinnamon Whisky | Fireball | Fireball Dragnum | Fireball Cinnamon Dragnum | Fireball Special Edition | Fireball Collector's Edition
+Fireball Cinnamon Whisky | Fireball | Fireball Dragnum | Fireball Cinnamon Dragnum | Fireball Special Edition | Fireball Collector's Edition | Fireball Lions | Fireball Cinnamon Golf
+Flor de Caña 12 Year Old | Flor de Caña Centenario 12 Year Old
 Four Roses Bourbon | Four Roses Yellow Label
 Gentleman Jack | Gentleman Jack Rare Tennessee | Gentleman Jack 250th Anniversary
 George T. Stagg | George T. Stagg Uncut Unfiltered
 Gin Mare | Gin Mare Mediterranean
 The GlenDronach 12 Year Old | The GlenDronach 12 Year Old Sherry Cask
 Glenfarclas 105 | Glenfarclas 105 Cask Strength
+Glenfiddich 12 Year Old | Glenfiddich 12 Year Old American Oak | Glenfiddich 12 Year Old Special Reserve
 Glenfiddich 15 Year Old Solera | Glenfiddich 15 Year Old
 Glenfiddich 18 Year Old | Glenfiddich Ancient Reserve 18 Year Old | Glenfiddich Small Batch Reserve 18 Year Old | Glenfiddich Ancient Reserve
 Glenfiddich 21 Year Old Gran Reserva | Glenfiddich 21 Year Old | Glenfiddich 21 Year Old Reserva Rum Finish | Glenfiddich 21 Year Old Gran Rum Cask Finish
@@ -91,13 +94,14 @@ Glenmorangie The Original 10 Year Old | Glenmorangie 10 Year Old | Glenmorangie 
 Gordon's London Dry Gin | Gordon's Gin | Gordon's Special London Dry Gin
 Grand Marnier Cordon Rouge | Grand Marnier | Grand Marnier Rouge
 Green Chartreuse | Chartreuse Verte
+Grey Goose Vodka | Grey Goose Night Vision | Grey Goose Twist and Reveal | Grey Goose OB
 Havana Club Añejo 3 Años | Havana Club 3 Year Old
 Havana Club Añejo 7 Años | Havana Club 7 Year Old
 Havana Club Añejo Especial | Havana Club Especial
 Hendrick's Gin | Hendrick's Scottish Gin
 Hennessy Paradis | Hennessy Paradis Extra | Hennessy Paradis Rare
 Hennessy VS | Hennessy Very Special | Hennessy VS Carnival | Hennessy VS Hip Hop | Hennessy VS 12 | Hennessy VS 2025
-Hennessy VSOP Privilège | Hennessy VSOP | Hennessy VSOP 12 | Hennessy VSOP Holiday Deluxe
+Hennessy VSOP Privilège | Hennessy VSOP | Hennessy VSOP 12 | Hennessy VSOP Holiday Deluxe | Hennessy VSOP 2020 | Hennessy VSOP 2025 | Hennessy VSOP Limited Edition 2026
 Hennessy XO | Hennessy XO The Original | Hennessy XO 2020
 Hibiki Japanese Harmony | Hibiki Harmony
 Italicus Rosolio di Bergamotto | Italicus
@@ -116,7 +120,7 @@ Jose Cuervo Especial Gold | Jose Cuervo Especial Reposado
 Jose Cuervo Reserva de la Familia Extra Añejo | Jose Cuervo Reserva de la Familia
 Jose Cuervo Tradicional Reposado | Jose Cuervo Tradicional Gold
 Jura 10 Year Old | Jura Origin 10 Year Old
-Jägermeister | Jägermeister Coolpack | Jägermeister Meisters
+Jägermeister | Jägermeister Coolpack | Jägermeister Meisters | Jägermeister Green Limited Edition | Jägermeister United in the Game
 Kavalan Classic | Kavalan Single Malt
 Knob Creek 9 Year Old | Knob Creek
 Knob Creek Rye | Knob Creek Rye 7 Year Old
@@ -127,6 +131,8 @@ Lot No. 40 | Corby Lot No. 40 Single Copper Pot Still
 The Macallan 12 Year Old Sherry Oak | The Macallan 12 Year Old Sherry Cask | The Macallan 12 Year Old Sherry Oak Cask | The Macallan 12 Year Old
 The Macallan 18 Year Old Sherry Oak | The Macallan 18 Year Old
 Madre Mezcal Ensamble | Madre Mezcal Red Ensamble
+Maker's Mark | Maker's Mark Limited Edition | Maker's Mark Replica | Maker's Mark Bespoke
+Maker's Mark 46 | Maker's 46
 Malfy Rosa | Malfy Rosa Pink Grapefruit
 Malibu Original | Malibu | Malibu Coconut | Malibu USA
 Martell Cordon Bleu | Martell Cordon Bleu 12
@@ -164,7 +170,7 @@ Suze | Suze Gentian | Suze Saveur | Suze Saveur d'Autrefois
 Tanqueray London Dry Gin | Tanqueray
 Tanqueray No. Ten | Tanqueray No. 10
 Teacher's Highland Cream | Teacher's
-Tito's Handmade Vodka | Tito's Vodka
+Tito's Handmade Vodka | Tito's Vodka | Tito's Handmade Texas Vodka
 Torres 10 | Torres 10 Imperial | Torres 10 Gran Reserva Imperial
 Unicum | Zwack Unicum | Zwack Unicum Bitter
 Villa Massa Limoncello | Villa Massa Limoncello di Sorrento
