@@ -1,21 +1,38 @@
 import type { AccountDeletion, DepartedUser } from "@copita/validators/account";
 import { Refusal } from "@/errors";
-import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { cancelPendingGifts } from "./gift-answers.controller";
+import { pushSilently } from "./push.controller";
 import { deleteReviewsBy } from "./reviews.controller";
+import { endSessionsOf } from "./sessions.controller";
 import { erasePositions } from "./sightings.controller";
 import { checkSignInCode, spendSignInCode } from "./sign-in-codes.controller";
 import { findAccount, readUser } from "./users.controller";
 
-export function deleteAccount(
-  { db, now }: Services,
+/** Does what has to happen at once. The erasure job does the rest. */
+export async function deleteAccount(
+  services: Services,
   userId: string,
-  choice: AccountDeletion,
+  { deleteReviews }: AccountDeletion,
 ): Promise<DepartedUser> {
-  return db
+  const now = services.now();
+  const { user, giftParties } = await services.db
     .transaction()
-    .execute((trx) => closeAccount(trx, userId, choice, now()));
+    .execute(async (trx) => {
+      if (deleteReviews) await deleteReviewsBy(trx, userId, now);
+      const giftParties = await cancelPendingGifts(trx, userId);
+      await trx
+        .updateTable("users")
+        .set({ deletionRequestedAt: now })
+        .where("id", "=", userId)
+        .execute();
+      await endSessionsOf(trx, userId);
+      await erasePositions(trx, userId);
+      return { user: await readUser(trx, userId), giftParties };
+    });
+
+  pushSilently(services, giftParties);
+  return { ...user, deletionRequestedAt: now.toISOString() };
 }
 
 /** For someone without the app, who proves with a mailed code that the account is theirs. */
@@ -29,30 +46,6 @@ export async function deleteAccountWithCode(
   if (!account)
     throw new Refusal(404, "not_found", "No Copita account has that address.");
 
-  await services.db.transaction().execute(async (trx) => {
-    await spendSignInCode(trx, code);
-    await closeAccount(trx, account.id, request, services.now());
-  });
-}
-
-/** What has to happen at once. The erasure job does the rest. */
-async function closeAccount(
-  trx: Trx,
-  userId: string,
-  { deleteReviews }: AccountDeletion,
-  now: Date,
-): Promise<DepartedUser> {
-  if (deleteReviews) await deleteReviewsBy(trx, userId, now);
-  await cancelPendingGifts(trx, userId);
-  await trx
-    .updateTable("users")
-    .set({ deletionRequestedAt: now })
-    .where("id", "=", userId)
-    .execute();
-  await trx.deleteFrom("sessions").where("userId", "=", userId).execute();
-  await erasePositions(trx, userId);
-  return {
-    ...(await readUser(trx, userId)),
-    deletionRequestedAt: now.toISOString(),
-  };
+  await services.db.transaction().execute((trx) => spendSignInCode(trx, code));
+  await deleteAccount(services, account.id, request);
 }
