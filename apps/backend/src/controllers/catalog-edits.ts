@@ -35,12 +35,17 @@ export async function holdActiveSpirit(
   trx: Trx,
   id: string,
 ): Promise<SpiritRecord> {
-  const spirit = await holdSpirit(trx, id);
-  if (spirit.status === "active") return spirit;
+  // Checked before locking, since a write may hold a merged spirit while it waits for the survivor.
+  const { name, status } = await trx
+    .selectFrom("spirits")
+    .select(["name", "status"])
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => notFound("spirit"));
+  if (status === "active") return holdSpirit(trx, id);
   throw new Refusal(
     409,
     "not_in_catalog",
-    `${spirit.name} is ${spirit.status}, so it is not in the catalog.`,
+    `${name} is ${status}, so it is not in the catalog.`,
   );
 }
 

@@ -1,7 +1,7 @@
 import { hasAroma } from "@copita/common/compatibility";
 import type { OwnReview, ReviewPost } from "@copita/validators/review";
 import { sql } from "kysely";
-import { Refusal } from "@/errors";
+import { notFound, Refusal } from "@/errors";
 import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { lockSpirit, recomputeAggregates } from "./aggregates.controller";
@@ -11,7 +11,7 @@ import { OWN_REVIEW_COLUMNS } from "./review-lists.controller";
 import { type ReviewRow, settleReviewEffects } from "./review-effects";
 import { recordSighting } from "./sightings.controller";
 import { resolveSpiritId } from "./spirits.controller";
-import { lockUser } from "./users.controller";
+import { hasLeft, lockUser } from "./users.controller";
 
 const NO_CONTENT = {
   aroma: null,
@@ -39,7 +39,7 @@ export function postReview(
     }
     if (post.photoUrl) await findOwnPhoto(trx, userId, post.photoUrl);
 
-    await lockUser(trx, userId);
+    if (await hasLeft(trx, userId)) throw notFound("account");
     const review = await saveReview(trx, userId, { ...post, spiritId }, now());
     await recordSighting(
       trx,
@@ -88,10 +88,12 @@ export async function deleteReviewsBy(
     .orderBy("id")
     .forNoKeyUpdate()
     .execute();
+  await lockUser(trx, userId);
   for (const { id } of spirits) await emptyReview(trx, userId, id, now);
 
-  // A merge may have moved a review to another spirit while this waited for its locks.
-  if (spirits.length > 0) await deleteReviewsBy(trx, userId, now);
+  // While this waited for its locks, a review may have been posted, or moved by a merge.
+  if (await reviewed.executeTakeFirst())
+    await deleteReviewsBy(trx, userId, now);
 }
 
 function saveReview(

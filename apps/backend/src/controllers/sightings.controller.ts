@@ -1,6 +1,7 @@
 import type { Position } from "@copita/validators/position";
 import { toCell } from "@/nearby/circle";
 import type { Db } from "@/schema/tables";
+import { hasLeft } from "./users.controller";
 
 interface Sighting extends Partial<Position> {
   userId: string;
@@ -61,15 +62,4 @@ async function correctSpirit(
     .where("userId", "=", userId)
     .where("sourceId", "=", sourceId)
     .execute();
-}
-
-/** The lock keeps a scan that was under way from outliving the account's deletion. */
-async function hasLeft(db: Db, userId: string): Promise<boolean> {
-  const { deletionRequestedAt } = await db
-    .selectFrom("users")
-    .select("deletionRequestedAt")
-    .where("id", "=", userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  return deletionRequestedAt !== null;
 }

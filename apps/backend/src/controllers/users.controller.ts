@@ -70,3 +70,14 @@ export async function lockUser(trx: Trx, userId: string): Promise<void> {
     .forNoKeyUpdate()
     .execute();
 }
+
+/** Also locks the member, so that a write that was under way cannot outlive their deletion. */
+export async function hasLeft(db: Db, userId: string): Promise<boolean> {
+  const { deletionRequestedAt } = await db
+    .selectFrom("users")
+    .select("deletionRequestedAt")
+    .where("id", "=", userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return deletionRequestedAt !== null;
+}

@@ -2,6 +2,7 @@ import { describe, expect } from "vitest";
 import { addReview } from "./fixtures/reviews";
 import { addSpirit } from "./fixtures/spirits";
 import { atOnce, type Client } from "./support/client";
+import { queuedBehind } from "./support/lock-queue";
 import { uploadPhoto } from "./support/photos";
 import { test as base } from "./support/test";
 
@@ -198,6 +199,24 @@ describe("deleting", () => {
     expect((await post(member, spiritId)).body.state).toBe("visible");
   });
 });
+
+test.for(["before", "after"])(
+  "a review that arrives just %s its author leaves with their reviews does not stay",
+  async (order, { api, member, spiritId }) => {
+    const calls = [
+      () => post(member, spiritId),
+      () => member.delete("/me?deleteReviews=true"),
+    ];
+
+    await queuedBehind(
+      api.db,
+      "users",
+      order === "before" ? calls : calls.toReversed(),
+    );
+
+    expect((await pageOf(await api.member(), spiritId)).ratingCount).toBe(0);
+  },
+);
 
 test("a member's own list holds their reviews and no one else's", async ({
   api,
