@@ -170,7 +170,7 @@ Suze | Suze Gentian | Suze Saveur | Suze Saveur d'Autrefois
 Tanqueray London Dry Gin | Tanqueray
 Tanqueray No. Ten | Tanqueray No. 10
 Teacher's Highland Cream | Teacher's
-Tito's Handmade Vodka | Tito's Vodka | Tito's Handmade Texas Vodka
+Tito's Handmade Vodka | Tito's Vodka | Tito's Handmade Texas Vodka | Tito's Handmade Vodka Bottled
 Torres 10 | Torres 10 Imperial | Torres 10 Gran Reserva Imperial
 Unicum | Zwack Unicum | Zwack Unicum Bitter
 Villa Massa Limoncello | Villa Massa Limoncello di Sorrento
