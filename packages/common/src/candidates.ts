@@ -1,4 +1,6 @@
 export const SURE_CONFIDENCE = 0.8;
+/** The most that a guess can have, so that it is never taken without asking. */
+export const MAX_UNSURE_CONFIDENCE = SURE_CONFIDENCE - 0.01;
 export const MAX_CANDIDATES = 5;
 
 /** The candidate whose page opens without asking: the only one that we are sure of. */

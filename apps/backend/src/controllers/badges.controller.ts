@@ -18,6 +18,7 @@ export const EARNED_BADGES = sql<User["badges"]>`(
   FROM "userBadges" JOIN badges ON code = "badgeCode" WHERE "userId" = users.id
 )`;
 
+/** The easiest to start on come first, and so do their badges when progress is equal. */
 function measuresOf(userId: string): Record<BadgeMeasure, RawBuilder<number>> {
   const reviews = sql`reviews JOIN spirits ON spirits.id = reviews."spiritId"
     WHERE reviews."userId" = ${userId} AND reviews.state = 'visible'`;
@@ -56,16 +57,17 @@ export async function listBadgeProgress(
   userId: string,
 ): Promise<List<BadgeProgress>> {
   const counts = Object.entries(measuresOf(userId)).map(
-    ([measure, count]) => sql`(${sql.lit(measure)}, ${count})`,
+    ([measure, count], place) =>
+      sql`(${sql.lit(measure)}, ${count}, ${sql.lit(place)})`,
   );
   const { rows } = await sql<BadgeProgress>`
-    WITH counts (measure, count) AS MATERIALIZED (VALUES ${sql.join(counts)})
+    WITH counts (measure, count, place) AS MATERIALIZED (VALUES ${sql.join(counts)})
     SELECT code, title, rule, goal, "earnedAt",
       CASE WHEN "earnedAt" IS NULL THEN least(count, goal) ELSE goal END AS progress
     FROM badges
     JOIN counts USING (measure)
     LEFT JOIN "userBadges" ON "badgeCode" = code AND "userId" = ${userId}
-    ORDER BY "earnedAt" DESC NULLS LAST, count::float8 / goal DESC, goal, code
+    ORDER BY "earnedAt" DESC NULLS LAST, count::float8 / goal DESC, goal, place
   `.execute(db);
   return { items: rows };
 }

@@ -2,7 +2,10 @@ import {
   barcodeReadings,
   MISTYPED_BARCODE_MESSAGE,
 } from "@copita/common/barcode";
-import { MAX_CANDIDATES, SURE_CONFIDENCE } from "@copita/common/candidates";
+import {
+  MAX_CANDIDATES,
+  MAX_UNSURE_CONFIDENCE,
+} from "@copita/common/candidates";
 import type { Candidate, Symbology } from "@copita/validators/scan";
 import { sql } from "kysely";
 import { Refusal } from "@/errors";
@@ -12,9 +15,6 @@ import {
   SPIRIT_SUMMARY_COLUMNS,
   withActiveSpirits,
 } from "./spirits.controller";
-
-// A loose name never opens a page unasked.
-const MAX_GUESS_CONFIDENCE = SURE_CONFIDENCE - 0.01;
 
 /** The stored forms of a number, likeliest first. Refuses one that is mistyped. */
 export function readBarcode(
@@ -87,7 +87,7 @@ export async function guessFromLooseName(
   return (await withActiveSpirits(db, matches)).map(
     ({ spirit, confidence }) => ({
       spirit,
-      confidence: Math.min(confidence, MAX_GUESS_CONFIDENCE),
+      confidence: Math.min(confidence, MAX_UNSURE_CONFIDENCE),
       bottleMl: product.bottleMl,
     }),
   );

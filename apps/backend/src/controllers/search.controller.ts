@@ -16,7 +16,9 @@ import {
 import { hasTerms, startOf } from "@/search/tsquery";
 import { readUser } from "./users.controller";
 
+// So few letters begin thousands of names.
 const LONGEST_BROAD_TEXT = 3;
+// Each word that is corrected costs two queries.
 const MAX_CORRECTED_WORDS = 8;
 const MOST_CHANCE_MATCHES = 3;
 const WELL_KNOWN_POPULARITY = 60;

@@ -83,3 +83,11 @@ test("another member's records earn nothing", async ({ api, member }) => {
   });
   expect((await member.get("/me/lxr")).body.items).toEqual([]);
 });
+
+test("a new member is pointed to a first scan and a first review", async ({
+  member,
+}) => {
+  const [first, second] = (await member.get("/me/badges")).body.items;
+
+  expect([first.title, second.title]).toEqual(["First Scan", "First Review"]);
+});

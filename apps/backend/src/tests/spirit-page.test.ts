@@ -52,6 +52,12 @@ describe("a spirit's page", () => {
     expect((await member.get(`/spirits/${randomUUID()}`)).status).toBe(404);
   });
 
+  test("says plainly when the id in a link is broken", async ({ member }) => {
+    expect((await member.get("/spirits/nope")).body.message).toBe(
+      "That id is not valid.",
+    );
+  });
+
   test("is the survivor's after a merge", async ({ api, member }) => {
     const { id, spiritId } = await addReview(api.services);
     const merged = await addSpirit(api, {

@@ -3,7 +3,6 @@ import { giftSchema } from "@copita/validators/gift";
 import { addHours } from "date-fns/addHours";
 import { describe, expect } from "vitest";
 import { addCellarItem } from "../fixtures/cellar";
-import { addGift } from "../fixtures/gifts";
 import { addBlock } from "../fixtures/members";
 import { addSpirit } from "../fixtures/spirits";
 import { atOnce } from "../support/client";
