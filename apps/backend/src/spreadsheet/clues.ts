@@ -32,9 +32,10 @@ export function cluesIn({ texts }: RowCells): Clues {
 }
 
 function nameParts(texts: string[]): string[] {
-  return texts
-    .filter(hasValue)
-    .map((text) =>
-      text.replace(/[\s\p{Control}]+/gu, " ").slice(0, LONGEST_PART),
-    );
+  return texts.filter(hasValue).map((text) =>
+    text
+      .replace(/[\s\p{Control}]+/gu, " ")
+      .trim()
+      .slice(0, LONGEST_PART),
+  );
 }

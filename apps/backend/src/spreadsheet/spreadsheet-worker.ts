@@ -4,7 +4,7 @@ import { type Habits, habitsOf } from "./habits";
 import { findHeadingRow } from "./headings";
 import { openFile, type Sheet } from "./open-file";
 import { unreadable } from "./refusals";
-import { findTable, type Table } from "./table";
+import { findTable, isFilled, type Table } from "./table";
 
 export interface Task extends ReadingOptions {
   content: ArrayBuffer;
@@ -51,6 +51,5 @@ async function readSpreadsheet(task: Task): Promise<Spreadsheet> {
 }
 
 function hasRowsUnderHeadings({ rows }: Sheet): boolean {
-  const lastFilled = rows.findLastIndex((cells) => cells.join("").trim());
-  return lastFilled > findHeadingRow(rows);
+  return rows.findLastIndex(isFilled) > findHeadingRow(rows);
 }

@@ -38,7 +38,7 @@ export function findTable(
 ): Table {
   const headingIndex = findHeadingRow(sheetRows);
   const filledRows = sheetRows.flatMap((cells, index) =>
-    index > headingIndex && cells.some((cell) => cell.trim())
+    index > headingIndex && isFilled(cells)
       ? { rowNumber: index + 1, cells: cells.map(tidy) }
       : [],
   );
@@ -58,6 +58,11 @@ export function findTable(
     values: rows.flatMap(({ cells }) => cells[place] || []),
   }));
   return { columns, rows };
+}
+
+/** False also for a ruler such as "-----". */
+export function isFilled(cells: string[]): boolean {
+  return cells.some((cell) => /[\p{Letter}\p{Number}]/u.test(cell));
 }
 
 function tidy(cell: string): string {

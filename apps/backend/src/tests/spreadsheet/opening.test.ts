@@ -25,7 +25,7 @@ const SAVED_FORMS = {
   "a sep= line": `sep=;\n${SEMICOLONS}`,
   "titles above the headings": `My whisky, rum, and gin\nSpring, 2025\n\n${SEMICOLONS}`,
   "empty rows": CLEAN.replaceAll("\n", "\n,,\n\n"),
-  "a row of totals": `${CLEAN}Total,,1289.4\n`,
+  "a row of totals": `${CLEAN}-----\nTotal,,1289.4\n`,
   "repeated headings": CLEAN.replace("Miller", "Name,Size,Price\nMiller"),
   "other headings in another order":
     "PAID,Shop,Volume (cl),bottle\n54.9,A,70,Añejo Test\n1234.5,B,100,Miller’s Test",

@@ -4,13 +4,13 @@ import { Button } from "@/components/Button";
 import { Problem } from "@/components/form/Problem";
 import { Page } from "@/components/Page";
 import { Screen } from "@/components/Screen";
-import { Caption, Heading, Text } from "@/components/Text";
+import { Heading, Text } from "@/components/Text";
 import { useDevice } from "@/contexts/device";
 import { useImportDraft } from "@/contexts/import-draft";
 import { OFFLINE, toFailure } from "@/lib/api/failure";
 import { useAppSelector } from "@/store/hooks";
 import { selectIsOnline } from "@/store/network";
-import { layout } from "@/styles/layout";
+import { Footer } from "./Footer";
 import { RecentImports } from "./RecentImports";
 import { SampleSheet } from "./SampleSheet";
 
@@ -47,10 +47,16 @@ export function ImportScreen(): ReactElement {
         <SampleSheet />
         <Heading>Bring your spreadsheet as it is</Heading>
         <Text colour="onSurfaceVariant">
-          A column of names is enough. Size, quantity, level, price, purchase
-          date, shelf and notes come along if you have them. You check
-          everything before it is saved.
+          A CSV or Excel file with a column of names is enough. Size, quantity,
+          level, price, purchase date, shelf and notes come along if you have
+          them.
         </Text>
+        <Text colour="onSurfaceVariant">
+          You check everything before it is saved, and you can undo it.
+        </Text>
+        <RecentImports />
+      </Page>
+      <Footer>
         <Problem message={isOnline ? problem : OFFLINE.message} />
         <Button
           icon="file-table-outline"
@@ -59,9 +65,7 @@ export function ImportScreen(): ReactElement {
           disabled={!isOnline}
           onPress={chooseFile}
         />
-        <Caption style={layout.centredText}>CSV, TSV or Excel (.xlsx)</Caption>
-        <RecentImports />
-      </Page>
+      </Footer>
     </Screen>
   );
 }

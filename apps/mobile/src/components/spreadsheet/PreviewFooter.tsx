@@ -1,16 +1,14 @@
 import { countOf } from "@copita/common/wording";
 import type { SoundRow } from "@copita/validators/cellar-import";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
 import { Button } from "@/components/Button";
 import { Problem } from "@/components/form/Problem";
 import { Caption } from "@/components/Text";
 import { useImportDraft } from "@/contexts/import-draft";
 import type { ImportConfirmation } from "@/hooks/spreadsheet/use-import-confirmation";
-import { useBottomRoom } from "@/hooks/use-bottom-room";
 import { isSound, type PreviewRow } from "@/lib/spreadsheet/rows";
-import { layout, SPACE } from "@/styles/layout";
+import { layout } from "@/styles/layout";
+import { Footer } from "./Footer";
 
 interface PreviewFooterProps {
   rows: PreviewRow[];
@@ -26,19 +24,12 @@ export function PreviewFooter({
   confirmation,
   onStartChoosing,
 }: PreviewFooterProps): ReactElement {
-  const { colors } = useTheme();
   const { isReading } = useImportDraft();
-  const paddingBottom = useBottomRoom();
   const { addedCount, failure, isBusy, submit } = confirmation;
   const errorCount = rows.filter((row) => !isSound(row)).length;
 
   return (
-    <View
-      style={[
-        styles.footer,
-        { paddingBottom, borderColor: colors.outlineVariant },
-      ]}
-    >
+    <Footer>
       {errorCount > 0 && (
         <Caption colour="error" style={layout.centredText}>
           {countOf(errorCount, "row with an error", "rows with errors")} will be
@@ -64,15 +55,6 @@ export function PreviewFooter({
           onPress={submit}
         />
       )}
-    </View>
+    </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.edge,
-    paddingTop: SPACE.md,
-    borderTopWidth: 1,
-  },
-});

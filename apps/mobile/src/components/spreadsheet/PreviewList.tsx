@@ -83,7 +83,7 @@ export function PreviewList({
             {groups.map(({ group, label, rows }) => (
               <Chip
                 key={group}
-                label={`${label} ${formatCount(rows.length)}`}
+                label={`${label} · ${formatCount(rows.length)}`}
                 isChosen={group === shown?.group}
                 onPress={() => setChosenGroup(group)}
               />

@@ -45,6 +45,7 @@ function Preview({ draft }: { draft: ImportDraft }): ReactElement {
       />
       {openRow && (
         <RowChoiceSheet
+          key={openRow.rowNumber}
           row={openRow}
           onChoose={(choice) => answer(openRow, choice)}
           onClose={() => setOpenRow(undefined)}

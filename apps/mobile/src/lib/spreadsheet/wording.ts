@@ -24,20 +24,18 @@ export const ROLE_LABELS: Record<ColumnRole, string> = {
   ignored: "Not imported",
 };
 
-/** "3 × 700 ml · 525 ml left in one · 54.90 · 3 Apr 2025", so that the member sees how a row was read. */
+/** "3 × 700 ml · sealed", and under it "54.90 · 3 Apr 2025", so that the member sees how a row was read. */
 export function describeEntry(entry: Entry, unit: VolumeUnit): string {
   const { quantity, bottleMl, price, purchaseDate } = entry;
-  const size = formatVolume(bottleMl, unit);
-  const parts = [
-    quantity > 1 ? `${quantity} × ${size}` : size,
-    describeCondition(entry, unit),
-    price === null ? null : formatPrice(price),
+  const count = quantity > 1 ? `${quantity} × ` : "";
+  const contents = `${count}${formatVolume(bottleMl, unit)} · ${describeCondition(entry, unit)}`;
+  const purchase = [
+    price !== null && formatPrice(price),
     purchaseDate && formatDay(purchaseDate),
-  ];
-  // A narrow row wraps between the parts, and never within one.
-  return parts
-    .flatMap((part) => part?.replace(/ /g, "\u00a0") ?? [])
-    .join(" · ");
+  ].filter(Boolean);
+  return purchase.length > 0
+    ? `${contents}\n${purchase.join(" · ")}`
+    : contents;
 }
 
 function describeCondition(
