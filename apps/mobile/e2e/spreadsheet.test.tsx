@@ -83,7 +83,7 @@ test("an import can be undone", async () => {
   await tap("Undo: bottles.csv");
   await tap("Undo import");
 
-  expect(await screen.findByText("Import 1 bottle")).toBeOnTheScreen();
+  expect(await screen.findByText("Import undone.")).toBeOnTheScreen();
   expect(await member.call("GET", "/cellar")).toEqual({ items: [] });
 });
 
