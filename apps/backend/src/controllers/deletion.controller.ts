@@ -1,9 +1,9 @@
 import type { AccountDeletion, DepartedUser } from "@copita/validators/account";
 import { Refusal } from "@/errors";
 import type { Services } from "@/services";
-import { cancelPendingGifts } from "./gift-answers.controller";
+import { cancelPendingGifts } from "./gift-cancelling";
 import { pushSilently } from "./push.controller";
-import { deleteReviewsBy } from "./reviews.controller";
+import { deleteReviewsBy } from "./review-deletion.controller";
 import { endSessionsOf } from "./sessions.controller";
 import { erasePositions } from "./sightings.controller";
 import { checkSignInCode, spendSignInCode } from "./sign-in-codes.controller";

@@ -1,7 +1,6 @@
 import { defaultBottleMl } from "@copita/common/volume";
 import type { CellarItem } from "@copita/validators/cellar";
 import type { Gift, GiftState } from "@copita/validators/gift";
-import { type SqlBool, sql } from "kysely";
 import { notFound, Refusal } from "@/errors";
 import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
@@ -53,37 +52,6 @@ export async function settleGift(
 
   if (hasChanged) tellOtherParty(services, gift);
   return gift;
-}
-
-/**
- * Cancels every pending gift of one member, or those between two, whoever sent them, and returns
- * everyone concerned. The members stay locked, so that no new gift slips in before the commit.
- */
-export async function cancelPendingGifts(
-  trx: Trx,
-  ...userIds: [string] | [string, string]
-): Promise<string[]> {
-  await lockParties(trx, userIds);
-  const pending = trx
-    .selectFrom("gifts")
-    .select("id")
-    .where("state", "=", "pending")
-    .where((eb) =>
-      eb.and(
-        userIds.map(
-          (id) => sql<SqlBool>`${id}::uuid IN ("fromUserId", "toUserId")`,
-        ),
-      ),
-    )
-    .orderBy("id")
-    .forUpdate();
-  const cancelled = await trx
-    .updateTable("gifts")
-    .set({ state: "cancelled" })
-    .where("id", "in", pending)
-    .returning(["fromUserId", "toUserId"])
-    .execute();
-  return cancelled.flatMap(partiesTo);
 }
 
 /** A gift only changes while one of its members is locked, so what this reads stays true. */

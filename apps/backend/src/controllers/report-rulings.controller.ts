@@ -3,7 +3,7 @@ import { notFound, Refusal } from "@/errors";
 import type { Trx } from "@/schema/tables";
 import type { Services } from "@/services";
 import { recordDecision } from "./decisions.controller";
-import { cancelPendingGifts } from "./gift-answers.controller";
+import { cancelPendingGifts } from "./gift-cancelling";
 import { pushSilently } from "./push.controller";
 import { decideOnReview } from "./review-reports.controller";
 import { endSessionsOf } from "./sessions.controller";

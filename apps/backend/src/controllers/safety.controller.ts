@@ -4,7 +4,7 @@ import type { MemberName } from "@copita/validators/user";
 import { notFound, Refusal } from "@/errors";
 import type { Db } from "@/schema/tables";
 import type { Services } from "@/services";
-import { cancelPendingGifts } from "./gift-answers.controller";
+import { cancelPendingGifts } from "./gift-cancelling";
 import { MEMBER_NAME_COLUMNS } from "./member-names";
 import { pushSilently } from "./push.controller";
 import { countTry, type RateLimit } from "./rate-limits";
