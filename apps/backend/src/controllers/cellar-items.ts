@@ -2,6 +2,7 @@ import { type Objection, OBJECTIONS } from "@copita/common/bottle-objections";
 import type { CellarItem } from "@copita/validators/cellar";
 import { type RawBuilder, sql } from "kysely";
 import { Refusal } from "@/errors";
+import { isoTextOf } from "@/schema/instants";
 import type { Db } from "@/schema/tables";
 import { spiritSummaryOf } from "./spirits.controller";
 
@@ -19,7 +20,7 @@ export const ITEM_FIELDS = sql`
     SELECT json_build_object(
       'id', id,
       'ml', ml,
-      'pouredAt', to_char("pouredAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      'pouredAt', ${isoTextOf("pouredAt")}
     )
     FROM pours WHERE "cellarItemId" = "cellarItems".id AND "undoneAt" IS NULL AND ml > 0
     ORDER BY "pouredAt" DESC, id
