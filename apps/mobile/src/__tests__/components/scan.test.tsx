@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openApp, tap, type } from "../support/app";
+import { createPhone } from "../support/phone";
 import { setUpServer } from "../support/server";
 
 const server = setUpServer();
@@ -39,6 +40,22 @@ describe("Scan", () => {
       await screen.findByText(/We can't read that photo/),
     ).toBeOnTheScreen();
     expect(screen.queryByText("No match")).toBeNull();
+  });
+
+  test("can be cancelled while a photo never comes back", async () => {
+    const phone = createPhone(server);
+    phone.device.photos.offer("label.jpg");
+    phone.device.photos.shrink = () => new Promise(() => {});
+    await openApp(server, {
+      member: await server.addMember(),
+      path: "/scan",
+      phone,
+    });
+    await tap("Take photo");
+
+    await tap("Cancel");
+
+    expect(screen.queryByText("Finding your bottle…")).not.toBeOnTheScreen();
   });
 
   test("says that the phone is offline", async () => {

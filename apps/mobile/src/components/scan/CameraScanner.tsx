@@ -7,6 +7,7 @@ import { ThemeProvider, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/IconButton";
 import { useDevice } from "@/contexts/device";
+import { useNotice } from "@/contexts/notices";
 import { useBarcodeFrames } from "@/hooks/scan/use-barcode-frames";
 import type { Scanner } from "@/hooks/scan/use-scanner";
 import type { Shutter } from "@/lib/device/camera";
@@ -49,6 +50,7 @@ function LiveCamera({
   ...otherWays
 }: CameraScannerProps): ReactElement {
   const { Viewfinder } = useDevice().camera;
+  const showNotice = useNotice();
   const shutter = useRef<Shutter>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -67,6 +69,11 @@ function LiveCamera({
         ref={shutter}
         isTorchOn={isTorchOn}
         onBarcode={mode === "barcode" ? onFrame : undefined}
+        onFailure={() =>
+          showNotice(
+            "The camera won't start. Choose a photo or type the barcode.",
+          )
+        }
       />
       <View style={[layout.wrappingRow, styles.top]}>
         <ModeSwitch mode={mode} onChange={onChangeMode} />

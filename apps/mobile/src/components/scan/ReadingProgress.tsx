@@ -17,7 +17,7 @@ export function ReadingProgress({
 
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       style={[
         StyleSheet.absoluteFill,
         styles.cover,

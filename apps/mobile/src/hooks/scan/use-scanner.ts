@@ -27,9 +27,14 @@ export function useScanner(): Scanner {
   const inFlight = useRef<AbortController | null>(null);
   const [isReading, setIsReading] = useState(false);
 
-  const cancel = useCallback(() => inFlight.current?.abort(), []);
+  // Does not wait for the reading: on Android, a camera that closes mid-picture never answers.
+  const stop = useCallback(() => {
+    inFlight.current?.abort();
+    inFlight.current = null;
+    setIsReading(false);
+  }, []);
   // An answer that arrived after the member has left would pull them back.
-  useFocusEffect(useCallback(() => cancel, [cancel]));
+  useFocusEffect(useCallback(() => stop, [stop]));
 
   async function run(reading: Reading): Promise<void> {
     if (inFlight.current) return;
@@ -38,7 +43,7 @@ export function useScanner(): Scanner {
     setIsReading(true);
     try {
       const scan = await reading(signal);
-      if (scan) show(scan);
+      if (scan && !signal.aborted) show(scan);
     } catch (error) {
       if (!signal.aborted)
         showNotice(toFailure(error).message, {
@@ -46,8 +51,7 @@ export function useScanner(): Scanner {
           onPress: () => run(reading),
         });
     }
-    inFlight.current = null;
-    setIsReading(false);
+    if (!signal.aborted) stop();
   }
 
   function show(scan: Scan): void {
@@ -74,6 +78,6 @@ export function useScanner(): Scanner {
           (picture) => picture && dispatch(scanPicture(picture, signal)),
         ),
       ),
-    cancel,
+    cancel: stop,
   };
 }

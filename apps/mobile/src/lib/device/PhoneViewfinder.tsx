@@ -1,6 +1,11 @@
 import { SYMBOLOGIES } from "@copita/validators/scan";
 import { type BarcodeScanningResult, CameraView } from "expo-camera";
-import { type ReactElement, useImperativeHandle, useRef } from "react";
+import {
+  type ReactElement,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet } from "react-native";
 import type { ViewfinderProps } from "./camera";
 
@@ -10,12 +15,17 @@ export function PhoneViewfinder({
   ref,
   isTorchOn,
   onBarcode,
+  onFailure,
 }: ViewfinderProps): ReactElement {
   const camera = useRef<CameraView>(null);
+  const [isReady, setIsReady] = useState(false);
 
   useImperativeHandle(ref, () => ({
-    takePicture: async () =>
-      (await camera.current?.takePictureAsync({ quality: 0.9 })) ?? null,
+    async takePicture() {
+      // Asked any sooner, iOS throws and Android never answers.
+      if (!isReady || !camera.current) return null;
+      return camera.current.takePictureAsync({ quality: 0.9 });
+    },
   }));
 
   function reportBarcode({ data, type }: BarcodeScanningResult): void {
@@ -32,6 +42,8 @@ export function PhoneViewfinder({
       enableTorch={isTorchOn}
       animateShutter={false}
       barcodeScannerSettings={SCANNER_SETTINGS}
+      onCameraReady={() => setIsReady(true)}
+      onMountError={onFailure}
       onBarcodeScanned={onBarcode && reportBarcode}
     />
   );

@@ -6,6 +6,7 @@ import type { Picture } from "./photos";
 import { PhoneViewfinder } from "./PhoneViewfinder";
 
 export interface Shutter {
+  /** Null while the camera is still starting. */
   takePicture(): Promise<Picture | null>;
 }
 
@@ -14,6 +15,8 @@ export interface ViewfinderProps {
   isTorchOn: boolean;
   /** Called for every frame that shows a barcode. Left out, none is looked for. */
   onBarcode?: (barcode: string, symbology?: Symbology) => void;
+  /** The camera did not start, as when another app holds it. */
+  onFailure: () => void;
 }
 
 export interface Camera {
