@@ -61,8 +61,6 @@ export function createServerCaller(
       headers: {
         ...headers,
         Authorization: token && `Bearer ${token}`,
-        // Left to itself, axios calls a form URL-encoded, and Android then refuses to send it.
-        ...(upload && { "Content-Type": "multipart/form-data" }),
       },
     });
     return reply.data;

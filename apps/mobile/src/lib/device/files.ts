@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { shareAsync } from "expo-sharing";
 
 export interface LocalFile {
@@ -28,8 +29,17 @@ export interface Files {
   /** A kept file at its present address, or null if it is gone. iOS moves an app's folders on update. */
   findKept(kept: LocalFile): LocalFile | null;
   discard(kept: LocalFile): void;
+  /** Every file and photo that the account has left on the phone. */
   discardAll(): void;
 }
+
+/** Where Expo's modules put the files that they hand us. Nothing else deletes them until storage runs low. */
+const HANDED_FILE_FOLDERS = [
+  "Camera",
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+];
 
 function keptFolder(): Directory {
   return new Directory(Paths.document, "kept");
@@ -85,5 +95,11 @@ export const phoneFiles: Files = {
 
   discard: (kept) => deleteIfThere(keptFile(kept)),
 
-  discardAll: () => [keptFolder(), sharedFolder()].forEach(deleteIfThere),
+  discardAll() {
+    const handed = HANDED_FILE_FOLDERS.map(
+      (name) => new Directory(Paths.cache, name),
+    );
+    [keptFolder(), sharedFolder(), ...handed].forEach(deleteIfThere);
+    void Image.clearDiskCache();
+  },
 };

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import type { LocalFile } from "./files";
 
-/** An image as the camera or the library gives it: any format, any size. */
+/** An image as the camera or the library gives it: any format, any size. An unknown size is 0. */
 export interface Picture {
   uri: string;
   width: number;
@@ -25,17 +25,21 @@ export const phonePhotos: Photos = {
   },
 
   async shrink({ uri, width, height }) {
-    const size =
-      width > height
-        ? { width: Math.min(width, LONGEST_SIDE_PX) }
-        : { height: Math.min(height, LONGEST_SIDE_PX) };
-    const image = await ImageManipulator.manipulate(uri)
-      .resize(size)
-      .renderAsync();
+    const editor = ImageManipulator.manipulate(uri);
+    if (Math.max(width, height) > LONGEST_SIDE_PX)
+      editor.resize(
+        width > height
+          ? { width: LONGEST_SIDE_PX }
+          : { height: LONGEST_SIDE_PX },
+      );
+    const image = await editor.renderAsync();
     const saved = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress: 0.85,
     });
+    // Held until here, because Android cancels the work of one that is garbage-collected.
+    editor.release();
+    image.release();
     return { uri: saved.uri, name: "photo.jpg", type: "image/jpeg" };
   },
 };
