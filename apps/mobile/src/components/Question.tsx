@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Dialog, Portal } from "react-native-paper";
+import { Dialog } from "react-native-paper";
 import { layout, SPACE } from "@/styles/layout";
 import { Button } from "./Button";
+import { Overlay } from "./Overlay";
 import { Heading, Text } from "./Text";
 
 interface QuestionProps {
@@ -29,7 +30,7 @@ export function Question({
   children,
 }: QuestionProps): ReactElement {
   return (
-    <Portal>
+    <Overlay>
       <Dialog visible onDismiss={onNo} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <Heading variant="headlineSmall">{title}</Heading>
@@ -46,7 +47,7 @@ export function Question({
           </View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { TAB_LIST } from "@/lib/tab-list";
 import { layout, SPACE, TOUCH_TARGET } from "@/styles/layout";
 import { CountBadge } from "./CountBadge";
 import { Tappable } from "./Tappable";
@@ -23,7 +24,7 @@ export function Segments<Value extends string>({
   return (
     <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
       <ScrollView
-        role="tablist"
+        {...TAB_LIST}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -1,12 +1,18 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { Keyboard, Pressable, StyleSheet } from "react-native";
-import { Portal, useTheme } from "react-native-paper";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
 import Animated, { Easing, FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useNotices } from "@/contexts/notices";
 import { useBackButton } from "@/hooks/use-back-button";
 import { layout, MOTION_MS, RADIUS, SPACE } from "@/styles/layout";
+import { Overlay } from "./Overlay";
 import { Heading } from "./Text";
 
 const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
@@ -31,18 +37,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const notices = useNotices();
   useBackButton(onClose);
-  // A keyboard or snackbar left by the screen behind would cover the sheet.
-  useEffect(() => {
-    Keyboard.dismiss();
-    notices.clear();
-  }, [notices]);
+  // A snackbar left by the screen behind would cover the sheet.
+  useEffect(() => notices.clear(), [notices]);
 
   return (
-    <Portal>
+    <Overlay>
       <Animated.View
         role="dialog"
         aria-label={title}
-        aria-modal
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(MOTION_MS)}
         exiting={FadeOut.duration(MOTION_MS)}
@@ -69,6 +71,8 @@ export function Sheet({
           enableOverDrag={false}
           keyboardBlurBehavior="restore"
           onClose={onClose}
+          backgroundComponent={Ground}
+          handleComponent={Handle}
           backgroundStyle={[styles.ground, { backgroundColor: colors.surface }]}
           handleIndicatorStyle={{ backgroundColor: colors.outline }}
         >
@@ -84,13 +88,25 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
-    </Portal>
+    </Overlay>
+  );
+}
+
+// The library's ground and handle each tell screen readers that they are a slider, which does nothing.
+function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   ground: {
-    borderRadius: 0,
     borderTopLeftRadius: RADIUS.pill,
     borderTopRightRadius: RADIUS.pill,
   },

@@ -48,12 +48,8 @@ export function LoadingView(): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <View style={[layout.centred, styles.view]}>
-      <ActivityIndicator
-        aria-label="Loading"
-        size="large"
-        color={colors.primary}
-      />
+    <View accessible aria-label="Loading" style={[layout.centred, styles.view]}>
+      <ActivityIndicator size="large" color={colors.primary} />
     </View>
   );
 }

@@ -6,5 +6,5 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function MemberLayout(): ReactElement {
   useAccountSync();
-  return <ScreenStack />;
+  return <ScreenStack isEdgeSwipeOnly />;
 }

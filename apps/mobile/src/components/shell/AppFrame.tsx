@@ -4,7 +4,7 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { Portal } from "react-native-paper";
+import { OverlayHost } from "@/components/Overlay";
 import { UnreadableStorageScreen } from "@/components/sync/UnreadableStorageScreen";
 import { useAppSelector } from "@/store/hooks";
 import { selectSessionStatus } from "@/store/session/slice";
@@ -39,9 +39,9 @@ export function AppFrame({
         <Themed>
           <NoticeProvider>
             {/* Sheets and dialogs render here, under the snackbar and within reach of it. */}
-            <Portal.Host>
+            <OverlayHost>
               {isUnreadable ? <UnreadableStorageScreen /> : children}
-            </Portal.Host>
+            </OverlayHost>
           </NoticeProvider>
         </Themed>
       </KeyboardProvider>

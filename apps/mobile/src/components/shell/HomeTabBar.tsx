@@ -8,6 +8,7 @@ import { Icon } from "@/components/Icon";
 import { Tappable } from "@/components/Tappable";
 import { Text } from "@/components/Text";
 import { useWaitingGiftCount } from "@/hooks/gifts/use-waiting-gift-count";
+import { TAB_LIST } from "@/lib/tab-list";
 import { layout, RADIUS, SPACE } from "@/styles/layout";
 import { HOME_TABS, type HomeTab } from "./tabs";
 
@@ -31,7 +32,7 @@ export function HomeTabBar({
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST}
       style={[
         styles.bar,
         {

@@ -1,6 +1,7 @@
 import { nanoid } from "@reduxjs/toolkit";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import {
   type NoticeAction,
@@ -11,6 +12,7 @@ import { RADIUS } from "@/styles/layout";
 
 const READING_MS = 3500;
 const DECIDING_MS = 7000;
+const TAB_BAR_HEIGHT = 68;
 
 interface Notice {
   id: string;
@@ -25,6 +27,7 @@ export function NoticeProvider({
 }): ReactElement {
   const [notices, setNotices] = useState<Notice[]>([]);
   const [current] = notices;
+  const keyboardHeight = useKeyboardState(({ height }) => height);
 
   const controls = useMemo<Notices>(
     () => ({
@@ -52,7 +55,7 @@ export function NoticeProvider({
               waiting.filter((notice) => notice !== current),
             )
           }
-          wrapperStyle={styles.aboveTabBar}
+          wrapperStyle={{ bottom: Math.max(TAB_BAR_HEIGHT, keyboardHeight) }}
           style={styles.snackbar}
         >
           {current.message}
@@ -71,6 +74,5 @@ function withNotice(waiting: Notice[], notice: Notice): Notice[] {
 }
 
 const styles = StyleSheet.create({
-  aboveTabBar: { bottom: 68 },
   snackbar: { borderRadius: RADIUS.control },
 });

@@ -2,11 +2,16 @@ import { Stack } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTheme } from "react-native-paper";
 
-export function ScreenStack({
-  children,
-}: {
+interface ScreenStackProps {
+  /** From iOS 26 a swipe anywhere goes back, which would compete with a slider. */
+  isEdgeSwipeOnly?: boolean;
   children?: ReactNode;
-}): ReactElement {
+}
+
+export function ScreenStack({
+  isEdgeSwipeOnly,
+  children,
+}: ScreenStackProps): ReactElement {
   const { animation } = useTheme();
 
   return (
@@ -14,6 +19,7 @@ export function ScreenStack({
       screenOptions={{
         headerShown: false,
         animation: animation.scale === 0 ? "none" : "default",
+        ...(isEdgeSwipeOnly && { fullScreenGestureEnabled: false }),
       }}
     >
       {children}

@@ -1,6 +1,7 @@
 import { ThemeProvider as RouterThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider, ThemeProvider } from "react-native-paper";
 import { ReducedMotionConfig, ReduceMotion } from "react-native-reanimated";
@@ -13,6 +14,12 @@ export function Themed({ children }: { children: ReactNode }): ReactElement {
   const theme = useMemo(
     () => paperTheme(scheme, isMotionReduced),
     [scheme, isMotionReduced],
+  );
+
+  // The window shows around the keyboard's corners and behind a sliding screen.
+  useEffect(
+    () => void setBackgroundColorAsync(theme.colors.background),
+    [theme],
   );
 
   return (
