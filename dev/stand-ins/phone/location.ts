@@ -1,12 +1,13 @@
 import type { Position } from "@copita/validators/position";
-import type { LocationAccess, Locator } from "@/lib/device/location";
+import type { Access } from "@/lib/device/access";
+import type { Locator } from "@/lib/device/location";
 
 const SOHO_IN_LONDON: Position = { lat: 51.5136, lng: -0.1318 };
 
 interface LocatorSetting {
-  access?: LocationAccess;
+  access?: Access;
   /** What the member answers when the system asks. */
-  answer?: LocationAccess;
+  answer?: Access;
   readPosition?: Locator["readPosition"];
 }
 

@@ -1,7 +1,8 @@
 import type { Position } from "@copita/validators/position";
 import { useEffect, useState } from "react";
 import { useDevice } from "@/contexts/device";
-import type { LocationAccess, Locator } from "@/lib/device/location";
+import type { Access } from "@/lib/device/access";
+import type { Locator } from "@/lib/device/location";
 import type { City } from "@/lib/nearby/cities";
 import { readRoughPosition } from "@/lib/nearby/rough-position";
 import { useAppDispatch } from "@/store/hooks";
@@ -59,7 +60,7 @@ async function stepAfterLocating(
   mayAsk: boolean,
 ): Promise<NearbyStep> {
   const answer = mayAsk ? locator.askForAccess() : locator.checkAccess();
-  const access = await answer.catch((): LocationAccess => "denied");
+  const access = await answer.catch((): Access => "denied");
   if (access === "askable") return { name: "explaining" };
   if (access === "denied") return { name: "picking", reason: "denied" };
 

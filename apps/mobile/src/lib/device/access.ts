@@ -1,6 +1,6 @@
-/** "askable" includes a refusal that the system will still ask about again. */
 export type Access = "granted" | "askable" | "denied";
 
+/** "askable" includes a refusal that the system will still ask about again. */
 export function toAccess(permission: {
   granted: boolean;
   canAskAgain: boolean;

@@ -7,20 +7,19 @@ import {
   type PermissionResponse,
   requestForegroundPermissionsAsync,
 } from "expo-location";
+import type { Access } from "./access";
 
 const RECENT_FIX_MS = 15 * 60_000;
 
-/** "askable" until the member has answered the system's question. */
-export type LocationAccess = "granted" | "askable" | "denied";
-
 export interface Locator {
-  checkAccess(): Promise<LocationAccess>;
-  askForAccess(): Promise<LocationAccess>;
+  checkAccess(): Promise<Access>;
+  askForAccess(): Promise<Access>;
   /** Shows no dialog. It rejects when location is switched off, and indoors it may never settle. */
   readPosition(): Promise<Position>;
 }
 
-function toAccess({ granted, status }: PermissionResponse): LocationAccess {
+/** One refusal counts as "denied", though Android would ask again, so that it leads to the city picker. */
+function toAccess({ granted, status }: PermissionResponse): Access {
   if (granted) return "granted";
   return status === "undetermined" ? "askable" : "denied";
 }
