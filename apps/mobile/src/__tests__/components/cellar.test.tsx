@@ -67,6 +67,7 @@ describe("the Cellar", () => {
   test("sorts by name", async () => {
     await tap("Sort and filter");
     await tap("Name", "radio");
+    await tap("Done");
 
     await expectListed(["Añejo Test", "Open Test"]);
   });
@@ -74,6 +75,7 @@ describe("the Cellar", () => {
   test("shows finished bottles on request", async () => {
     await tap("Sort and filter");
     await tap("Show finished bottles", "switch");
+    await tap("Done");
 
     await expectListed(["Empty Test", "Open Test", "Añejo Test"]);
   });

@@ -6,7 +6,7 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { openApp } from "@/__tests__/support/app";
+import { openApp, tap } from "@/__tests__/support/app";
 import { setUpServer } from "@/__tests__/support/server";
 import { signedIn } from "@/store/session/slice";
 
@@ -29,6 +29,7 @@ const HOME_ROUTES = [
   { route: "/edit-spirit/[id]", shows: "Barcodes", idOf: "spirit" },
   { route: "/gift", shows: "Give a gift" },
   { route: "/gift-inbox", shows: "Accept" },
+  { route: "/import", shows: "Choose a file" },
   { route: "/lxr", shows: "Points for contributing" },
   { route: "/member/[id]", shows: SPIRIT, idOf: "friend" },
   { route: "/merge-spirit/[id]", shows: "Merge it into", idOf: "spirit" },
@@ -50,6 +51,17 @@ const HOME_ROUTES = [
   { route: "/suggestions", shows: "Waiting for a moderator" },
   { route: "/sync", shows: "Everything is synced" },
   { route: "/taste", shows: "Save my taste" },
+];
+
+/** These open only once a file is chosen, and then by these taps. */
+const IMPORT_ROUTES = [
+  { route: "/import/preview", shows: "Check your import", taps: [] },
+  { route: "/import/columns", shows: "Columns", taps: [/^Columns/] },
+  {
+    route: "/import/search",
+    shows: SPIRIT,
+    taps: [/^Glen Test/, /^Search the catalog/],
+  },
 ];
 
 /** Enough for most lists to have a row. */
@@ -110,7 +122,7 @@ test("every route is checked here", () => {
   const checked = [
     "/welcome",
     "/taste-setup",
-    ...HOME_ROUTES.map(({ route }) => route),
+    ...[...HOME_ROUTES, ...IMPORT_ROUTES].map(({ route }) => route),
   ];
 
   expect(checked.sort()).toEqual(routesOnDisk().sort());
@@ -143,6 +155,22 @@ test.each(HOME_ROUTES)(
       member,
       path: route.replace(/\[\w+\]/, records[idOf]?.id),
     });
+
+    await expectNamedControlsBeside(shows);
+  },
+);
+
+test.each(IMPORT_ROUTES)(
+  "every control on $route has a name",
+  async ({ shows, taps }) => {
+    await server.fixture("addSpirit", { name: SPIRIT });
+    const { files } = await openApp(server, {
+      member: await server.addMember(),
+      path: "/import",
+    });
+    files.offer("bottles.csv", `Name\n${SPIRIT}`);
+
+    for (const name of ["Choose a file", ...taps]) await tap(name);
 
     await expectNamedControlsBeside(shows);
   },
