@@ -1,6 +1,6 @@
 import {
   MAX_CANDIDATES,
-  SURE_CONFIDENCE,
+  MAX_UNSURE_CONFIDENCE,
   sureCandidate,
 } from "@copita/common/candidates";
 import { PRIVATE_SPIRIT } from "@copita/common/spreadsheet/export-format";
@@ -12,6 +12,7 @@ import { sql } from "kysely";
 import type { Db } from "@/schema/tables";
 import type { Services } from "@/services";
 import type { Clues } from "@/spreadsheet/clues";
+import { privateSpiritsByName } from "./import-spirits";
 import {
   SPIRIT_SUMMARY_COLUMNS,
   withActiveSpirits,
@@ -30,7 +31,7 @@ export async function lookUpCandidates(
     db,
     rows.map((row) => row.catalogId).filter(isId),
   );
-  const ownSpirits = await privateSpiritsInCellar(db, userId);
+  const ownSpirits = await privateSpiritsByName(db, userId);
   const byBarcode = await lookUpBarcodes(
     db,
     rows.flatMap((row) => row.barcodes),
@@ -89,7 +90,7 @@ function toAskAbout(candidates: Candidate[]): Candidate[] {
     .slice(0, MAX_CANDIDATES)
     .map((candidate) => ({
       ...candidate,
-      confidence: Math.min(candidate.confidence, SURE_CONFIDENCE - 0.01),
+      confidence: Math.min(candidate.confidence, MAX_UNSURE_CONFIDENCE),
     }));
 }
 
@@ -102,29 +103,6 @@ async function activeSpiritsById(
     [...new Set(ids)].map((spiritId) => ({ spiritId })),
   );
   return new Map(found.map(({ spirit }) => [spirit.id, spirit]));
-}
-
-async function privateSpiritsInCellar(
-  db: Db,
-  userId: string,
-): Promise<Map<string, SpiritSummary>> {
-  const spirits = await db
-    .selectFrom("spirits")
-    .select(SPIRIT_SUMMARY_COLUMNS)
-    .where("ownerId", "=", userId)
-    .where("status", "=", "pending")
-    .where(
-      "id",
-      "in",
-      db
-        .selectFrom("cellarItems")
-        .select("spiritId")
-        .where("userId", "=", userId),
-    )
-    .execute();
-  return new Map(
-    spirits.map((spirit) => [privateSpiritKey(spirit.name), spirit]),
-  );
 }
 
 async function lookUpBarcodes(db: Db, barcodes: string[]): Promise<Lookup> {

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { privateSpiritKey } from "@copita/common/spreadsheet/new-bottles";
 import type { ChosenEntry } from "@copita/validators/cellar-import";
-import type { SpiritFacts } from "@copita/validators/spirit";
+import type { SpiritFacts, SpiritSummary } from "@copita/validators/spirit";
 import { sql } from "kysely";
 import { mapInTurns } from "@/recognition/matching/map-in-turns";
-import type { Trx } from "@/schema/tables";
+import type { Db, Trx } from "@/schema/tables";
 import { searchColumns } from "@/search/search-columns";
-import { resolveSpiritId } from "./spirits.controller";
+import { resolveSpiritId, SPIRIT_SUMMARY_COLUMNS } from "./spirits.controller";
 
 type EntryWithSpirit = ChosenEntry & { spiritId: string };
 
@@ -38,28 +38,44 @@ export async function followMerges(
   }));
 }
 
+/** Without those that an undone import left behind, whose facts the member may be correcting. Clean-up removes them. */
+export async function privateSpiritsByName(
+  db: Db,
+  userId: string,
+): Promise<Map<string, SpiritSummary>> {
+  const spirits = await db
+    .selectFrom("spirits")
+    .select(SPIRIT_SUMMARY_COLUMNS)
+    .where("ownerId", "=", userId)
+    .where("status", "=", "pending")
+    .where(
+      sql<boolean>`(
+        EXISTS (SELECT FROM "cellarItems" WHERE "spiritId" = spirits.id)
+        OR EXISTS (SELECT FROM suggestions WHERE "spiritId" = spirits.id)
+      )`,
+    )
+    .execute();
+  return new Map(
+    spirits.map((spirit) => [privateSpiritKey(spirit.name), spirit]),
+  );
+}
+
 /** Gives each entry without a spirit the member's private one of that name, made now if need be. */
 export async function withPrivateSpirits(
   trx: Trx,
   userId: string,
   entries: ChosenEntry[],
 ): Promise<EntryWithSpirit[]> {
-  const owned = await trx
-    .selectFrom("spirits")
-    .select(["id", "name"])
-    .where("ownerId", "=", userId)
-    .where("status", "=", "pending")
-    .execute();
-  const idsByName = new Map(
-    owned.map(({ id, name }) => [privateSpiritKey(name), id]),
-  );
-  const created: EntryWithSpirit[] = [];
+  const owned = await privateSpiritsByName(trx, userId);
+  const created = new Map<string, EntryWithSpirit>();
 
   function privateIdOf(entry: ChosenEntry): string {
     const key = privateSpiritKey(entry.name);
-    const spiritId = idsByName.get(key) ?? randomUUID();
-    if (!idsByName.has(key)) created.push({ ...entry, spiritId });
-    idsByName.set(key, spiritId);
+    const knownId = owned.get(key)?.id ?? created.get(key)?.spiritId;
+    if (knownId) return knownId;
+
+    const spiritId = randomUUID();
+    created.set(key, { ...entry, spiritId });
     return spiritId;
   }
 
@@ -67,7 +83,7 @@ export async function withPrivateSpirits(
     ...entry,
     spiritId: entry.spiritId ?? privateIdOf(entry),
   }));
-  await insertPrivateSpirits(trx, userId, created);
+  await insertPrivateSpirits(trx, userId, [...created.values()]);
   return complete;
 }
 

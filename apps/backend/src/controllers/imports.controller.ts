@@ -66,7 +66,7 @@ export async function confirmImport(
         userId,
         fileName,
         fingerprints,
-        addedCount: bottles.length,
+        addedCount: Object.keys(fingerprints).length,
         createdAt: services.now(),
       })
       .returning(IMPORT_COLUMNS)
@@ -74,7 +74,7 @@ export async function confirmImport(
   });
 }
 
-/** Returns each new bottle's fingerprint, by its id. */
+/** Returns each new bottle's fingerprint, by its id. A wish that arrived meanwhile is passed over. */
 async function insertBottles(
   trx: Trx,
   userId: string,
@@ -84,7 +84,7 @@ async function insertBottles(
     INSERT INTO "cellarItems" ("userId", "spiritId", ${DETAILS})
     SELECT ${userId}, "spiritId", ${DETAILS}
     FROM json_populate_recordset(NULL::"cellarItems", ${JSON.stringify(bottles)})
-    RETURNING id, ${FINGERPRINT} AS fingerprint
+    ON CONFLICT DO NOTHING RETURNING id, ${FINGERPRINT} AS fingerprint
   `.execute(trx);
   return Object.fromEntries(
     rows.map(({ id, fingerprint }) => [id, fingerprint]),

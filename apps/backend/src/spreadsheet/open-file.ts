@@ -1,4 +1,7 @@
-import { MAX_SPREADSHEET_MEGABYTES } from "@copita/validators/cellar-import";
+import {
+  MAX_SPREADSHEET_MEGABYTES,
+  MAX_SPREADSHEET_ROWS,
+} from "@copita/validators/cellar-import";
 import chardet from "chardet";
 import { unzipSync } from "fflate";
 import iconv from "iconv-lite";
@@ -7,6 +10,10 @@ import readWorkbook from "read-excel-file/universal";
 import { Refusal } from "@/errors";
 import { findHeadingRow, MAX_TITLE_ROWS } from "./headings";
 import { notASpreadsheet, tooLarge, unreadable } from "./refusals";
+import { isFilled } from "./table";
+
+// Room for empty rows among the bottles. Excel can also leave a million of them at the end.
+const MAX_ROWS_PARSED = 3 * MAX_SPREADSHEET_ROWS;
 
 const ZIP_SIGNATURE = "PK\x03\x04";
 
@@ -34,9 +41,11 @@ export async function openFile(bytes: Buffer): Promise<OpenFile> {
 }
 
 function openText(bytes: Buffer): OpenFile {
-  const encoding =
-    chardet.analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name ??
-    "windows-1252";
+  const encoding = chardet
+    .analyse(bytes)
+    .find(({ name }) => ENCODINGS.includes(name))?.name;
+  if (!encoding) throw notASpreadsheet();
+
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, "\n");
   if (text.includes("\0\0")) throw notASpreadsheet();
 
@@ -53,9 +62,14 @@ function rowsOfText(text: string): string[][] {
     .map((line) => Papa.parse<string[]>(line));
   const headingRow = findHeadingRow(firstLines.map(({ data }) => data.flat()));
 
-  const { data, errors } = Papa.parse<string[]>(text.trimEnd(), {
+  const { data, errors, meta } = Papa.parse<string[]>(text.trimEnd(), {
     delimiter: firstLines[headingRow]?.meta.delimiter,
+    preview: MAX_ROWS_PARSED,
+    // Its fast mode leaves the cursor one row past the last that it gives.
+    fastMode: false,
   });
+  if (meta.truncated && isFilled([text.slice(meta.cursor)])) throw tooLarge();
+
   const misquoted = errors.find(({ type }) => type === "Quotes");
   if (misquoted) {
     throw unreadable(

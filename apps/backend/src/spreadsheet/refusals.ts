@@ -11,7 +11,7 @@ export function unreadable(message: string): Refusal {
 
 export function notASpreadsheet(): Refusal {
   return unreadable(
-    "We can't read this kind of file. Save it as CSV, or as an Excel workbook (.xlsx) with no password.",
+    "We can't read this kind of file. Save it as CSV UTF-8, or as an Excel workbook (.xlsx) with no password.",
   );
 }
 

@@ -96,5 +96,7 @@ function shareOf(text: string): number {
   if (text.endsWith("%")) return readNumber(text.slice(0, -1)) / 100;
 
   const number = NAMED_SHARES.get(foldText(text)) ?? readNumber(text);
-  return number <= 1 ? number : number / 100;
+  if (number <= 1) return number;
+  // A bare 2 under "Left" is more likely a count of bottles than the last drops.
+  return number < 5 ? NaN : number / 100;
 }

@@ -159,6 +159,7 @@ test.for([
   ["Size", "50", "Write the size with its unit"],
   ["Level", "120%", "That is more than a 700 ml bottle holds."],
   ["Level", "04-Mar", "Write a level such as"],
+  ["Left", "2", "Write a level such as"],
   ["Status", "sold", "Write sealed, open"],
   ["Price", "1.234", "The point could mark thousands or decimals."],
   ["Price", "-5", "Enter a price"],

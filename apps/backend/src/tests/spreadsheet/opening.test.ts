@@ -25,6 +25,7 @@ const SAVED_FORMS = {
   "a sep= line": `sep=;\n${SEMICOLONS}`,
   "titles above the headings": `My whisky, rum, and gin\nSpring, 2025\n\n${SEMICOLONS}`,
   "empty rows": CLEAN.replaceAll("\n", "\n,,\n\n"),
+  "100,000 empty rows at the end": CLEAN + ",,\n".repeat(100_000),
   "a row of totals": `${CLEAN}-----\nTotal,,1289.4\n`,
   "repeated headings": CLEAN.replace("Miller", "Name,Size,Price\nMiller"),
   "other headings in another order":
@@ -133,6 +134,7 @@ test("10,000 rows are read", async ({ member }) => {
 
 const TOO_LARGE = {
   "10,001 rows": `Name\n${"Glen Test\n".repeat(10_001)}`,
+  "a list that goes on after 100,000 empty rows": `Name\nGlen Test${"\n".repeat(100_000)}Ron Test`,
   "a workbook that unpacks to over 5 MB": workbookOf({
     Bottles: { A1: "x".repeat(6_000_000) },
   }),

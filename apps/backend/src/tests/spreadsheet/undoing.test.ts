@@ -61,6 +61,17 @@ test("a confirmation that arrives again after its undo revives nothing", async (
   expect(await cellarOf(member)).toEqual([]);
 });
 
+test("after an undo, a private spirit takes the corrected file's facts", async ({
+  member,
+}) => {
+  const { id } = await importFile(member, "Name,ABV\nUncle's Plum,25");
+  await member.delete(`/cellar/imports/${id}`);
+
+  await importFile(member, "Name,ABV\nUncle's Plum,52");
+
+  expect(await cellarOf(member)).toMatchObject([{ spirit: { abvPct: 52 } }]);
+});
+
 test("only imports that can be undone are listed", async ({ member }) => {
   const standing = await importFile(member, "Name\nRon Test");
   const undone = await importFile(member, TWO_BOTTLES);
