@@ -87,4 +87,6 @@ async function walkRefused({ page, tap, shoot }: Tour): Promise<void> {
   await shoot("cellar-refused");
   await tap(/^1 change.*saved/);
   await shoot("sync-refused");
+  await tap(/^Dismiss: /);
+  await shoot("sync-done");
 }

@@ -22,9 +22,7 @@ async function walkLists({ page, tap, shoot }: Tour): Promise<void> {
   await tap("Done");
   await tap("Cellar menu");
   await shoot("cellar-menu");
-  await tap("Sync");
-  await shoot("sync-done");
-  await tap("Back");
+  await page.goto("/cellar");
   await tap("Wishlist", "tab");
   await shoot("cellar-wishlist");
 

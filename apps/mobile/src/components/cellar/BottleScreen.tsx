@@ -31,7 +31,7 @@ function BottlePage({ item }: { item: CellarItem }): ReactElement {
       {item.isReserved && (
         <Banner
           icon="gift-outline"
-          message="Reserved for a gift. It stays as it is until the gift is answered or cancelled."
+          message="Reserved for a gift that awaits an answer."
           action={
             <Button
               isCompact

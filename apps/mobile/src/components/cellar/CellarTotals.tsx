@@ -35,7 +35,10 @@ function CollectionTiles({ items }: { items: CellarItem[] }): ReactElement {
   const spent = items.reduce((sum, { price }) => sum + (price ?? 0), 0);
 
   const figures = [
-    { label: "Bottles", value: formatCount(items.length) },
+    {
+      label: items.length === 1 ? "Bottle" : "Bottles",
+      value: formatCount(items.length),
+    },
     { label: "Open", value: formatCount(open.length) },
   ];
   if (spent > 0)

@@ -43,4 +43,4 @@ export function RefusedWrites({
   );
 }
 
-const styles = StyleSheet.create({ write: { gap: SPACE.xs } });
+const styles = StyleSheet.create({ write: { gap: SPACE.sm } });

@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { Banner } from "@/components/Banner";
 import { Page } from "@/components/Page";
 import { Screen } from "@/components/Screen";
 import { MessageView } from "@/components/StatusViews";
+import { useNotices } from "@/contexts/notices";
 import { useAppSelector } from "@/store/hooks";
 import {
   selectRefusedWrites,
@@ -16,6 +17,9 @@ export function SyncScreen(): ReactElement {
   const waiting = useAppSelector(selectWaitingWrites);
   const refused = useAppSelector(selectRefusedWrites);
   const storage = useAppSelector(selectStorageStatus);
+  const notices = useNotices();
+  // The snackbar may still be offering the way here.
+  useEffect(() => notices.clear(), [notices]);
 
   return (
     <Screen title="Sync">
