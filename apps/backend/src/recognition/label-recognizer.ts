@@ -30,7 +30,7 @@ interface RecognizerOptions {
   workers: number;
 }
 
-export interface LabelRecognizer extends Recognizer {
+interface LabelRecognizer extends Recognizer {
   close(): Promise<void>;
 }
 

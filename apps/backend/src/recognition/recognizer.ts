@@ -1,6 +1,6 @@
 import type { SpiritMatch } from "./catalog-matcher";
 
-export interface LabelPhoto {
+interface LabelPhoto {
   /** An upright JPEG with no metadata. */
   bytes: Buffer;
   originalName: string;

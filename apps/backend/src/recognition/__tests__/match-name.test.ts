@@ -57,6 +57,18 @@ test("a shortened name means the well-known bottle", async () => {
   );
 });
 
+test("rare words that belong to other bottles do not hide the brand's own", async () => {
+  const range = Array.from(
+    { length: 30 },
+    (_, cask) => `Kilbrannan 12 Cask ${100 + cask}`,
+  );
+  const spirits = [...CATALOG, ...range, "Viking Gold", "Honour Blend"];
+
+  expect((await type("Kilbrannan 12 Viking Honour", spirits)).first).toBe(
+    "Kilbrannan 12 Year Old",
+  );
+});
+
 test("a name that fits two kinds of spirit asks which", async () => {
   const spirits: TestSpirit[] = [
     { name: "Torrisdale Gin", type: "gin" },

@@ -6,8 +6,8 @@ import { LOOSE_FIT, type TypedWord, typedWordsOf } from "./typed-words";
 import { FILLER_WORDS } from "./word-lists";
 import { isNumber } from "./words";
 
-/** Entries are found by the rarest words typed, the best known first. One word may be initials or a stray. */
-const WORDS_LOOKED_UP = 2;
+/** Entries are found by the first word, which is usually the brand, and by the rarest ones. */
+const RARE_WORDS_LOOKED_UP = 2;
 const MAX_ENTRIES_PER_WORD = 150;
 
 /** Low enough that a brand with an unknown age or year still offers its range. */
@@ -55,24 +55,26 @@ export function matchName(index: CatalogIndex, name: string): SpiritMatch[] {
 }
 
 function likelyEntries(index: CatalogIndex, typed: TypedWord[]): Entry[] {
-  const entries = typed
-    .filter(({ meanings }) =>
+  const known = typed.filter(
+    ({ weight, meanings }) =>
+      weight > 0 &&
       [...meanings.keys()].some((word) => index.entriesWith(word).length > 0),
+  );
+  const rarest = known
+    .toSorted((a, b) => b.weight - a.weight)
+    .slice(0, RARE_WORDS_LOOKED_UP);
+  const lookedUp = [...new Set([...known.slice(0, 1), ...rarest])];
+  return [...new Set(lookedUp.flatMap((word) => entriesMeantBy(index, word)))];
+}
+
+function entriesMeantBy(index: CatalogIndex, { meanings }: TypedWord): Entry[] {
+  const closestFirst = [...meanings]
+    .sort(
+      ([a, fitA], [b, fitB]) =>
+        fitB - fitA || index.rarity(b) - index.rarity(a),
     )
-    .sort((a, b) => b.weight - a.weight)
-    .slice(0, WORDS_LOOKED_UP)
-    .flatMap(({ meanings }) => {
-      const closestFirst = [...meanings].sort(
-        ([a, fitA], [b, fitB]) =>
-          fitB - fitA || index.rarity(b) - index.rarity(a),
-      );
-      return entriesWithAny(
-        index,
-        closestFirst.map(([word]) => word),
-        MAX_ENTRIES_PER_WORD,
-      );
-    });
-  return [...new Set(entries)];
+    .map(([word]) => word);
+  return entriesWithAny(index, closestFirst, MAX_ENTRIES_PER_WORD);
 }
 
 function fitOf(entry: Entry, typed: TypedWord[]): NameFit | undefined {

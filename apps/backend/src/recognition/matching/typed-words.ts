@@ -12,6 +12,9 @@ import {
 /** More than any name has. It bounds the work that a pasted paragraph can cause. */
 const MAX_TYPED_CHARACTERS = 200;
 
+/** About a brand's rarity, so that a nickname which no entry has cannot outweigh the brand. */
+const MAX_WORD_WEIGHT = 7.5;
+
 /** Strengths differ by market, so another one is a reason to ask and little more. */
 const STRENGTH_WEIGHT = 1;
 
@@ -48,7 +51,9 @@ export function typedWordsOf(index: CatalogIndex, name: string): TypedWord[] {
     }
     return {
       word,
-      weight: LINKING_WORDS.has(word) ? 0 : index.rarity(word),
+      weight: LINKING_WORDS.has(word)
+        ? 0
+        : Math.min(index.rarity(word), MAX_WORD_WEIGHT),
       meanings,
     };
   });
