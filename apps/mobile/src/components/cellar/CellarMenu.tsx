@@ -49,7 +49,7 @@ export function CellarMenu(): ReactElement {
             <MenuRow
               icon="tray-arrow-up"
               label="Export"
-              detail="Your collection and wishlist, as CSV"
+              detail="To a CSV file"
               onPress={closeAndExport}
             />
             <SwitchRow

@@ -24,13 +24,13 @@ export const ROLE_LABELS: Record<ColumnRole, string> = {
   ignored: "Not imported",
 };
 
-/** "3 × 700 ml · sealed", and under it "54.90 · 3 Apr 2025", so that the member sees how a row was read. */
+/** "3 × 700 ml · sealed", and under it "Paid 54.90 · 3 Apr 2025", so that the member sees how a row was read. */
 export function describeEntry(entry: Entry, unit: VolumeUnit): string {
   const { quantity, bottleMl, price, purchaseDate } = entry;
   const count = quantity > 1 ? `${quantity} × ` : "";
   const contents = `${count}${formatVolume(bottleMl, unit)} · ${describeCondition(entry, unit)}`;
   const purchase = [
-    price !== null && formatPrice(price),
+    price !== null && `Paid ${formatPrice(price)}`,
     purchaseDate && formatDay(purchaseDate),
   ].filter(Boolean);
   return purchase.length > 0
