@@ -1,19 +1,17 @@
-import {
-  MAX_SPREADSHEET_MEGABYTES,
-  MAX_SPREADSHEET_ROWS,
-} from "@copita/validators/cellar-import";
+import { MAX_SPREADSHEET_ROWS } from "@copita/validators/cellar-import";
 import chardet from "chardet";
-import { unzipSync } from "fflate";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
-import readWorkbook from "read-excel-file/universal";
-import { Refusal } from "@/errors";
 import { findHeadingRow, MAX_TITLE_ROWS } from "./headings";
 import { notASpreadsheet, tooLarge, unreadable } from "./refusals";
+import { sheetsOfWorkbook } from "./workbook";
 import { isFilled } from "./table";
 
 // Room for empty rows among the bottles. Excel can also leave a million of them at the end.
 const MAX_ROWS_PARSED = 3 * MAX_SPREADSHEET_ROWS;
+
+// Room for notes of several lines.
+const MAX_LINES_WITH_TEXT = 5 * MAX_SPREADSHEET_ROWS;
 
 const ZIP_SIGNATURE = "PK\x03\x04";
 
@@ -41,6 +39,10 @@ export async function openFile(bytes: Buffer): Promise<OpenFile> {
 }
 
 function openText(bytes: Buffer): OpenFile {
+  // Before decoding, which takes seconds on a large file.
+  const linesWithText = bytes.toString("latin1").match(/\w.*/g) ?? [];
+  if (linesWithText.length > MAX_LINES_WITH_TEXT) throw tooLarge();
+
   const encoding = chardet
     .analyse(bytes)
     .find(({ name }) => ENCODINGS.includes(name))?.name;
@@ -77,36 +79,4 @@ function rowsOfText(text: string): string[][] {
     );
   }
   return data;
-}
-
-async function sheetsOfWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  try {
-    if (unpackedBytesOf(bytes) > MAX_SPREADSHEET_MEGABYTES * 1024 * 1024)
-      throw tooLarge();
-    return (await readWorkbook(bytes)).map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map((cells) => cells.map(textOfCell)),
-    }));
-  } catch (error) {
-    throw error instanceof Refusal ? error : notASpreadsheet();
-  }
-}
-
-/** From the archive's own list, without unpacking. fflate gives no file more room than is listed. */
-function unpackedBytesOf(archive: Buffer): number {
-  let total = 0;
-  unzipSync(archive, {
-    filter({ originalSize }) {
-      total += originalSize;
-      return false;
-    },
-  });
-  return total;
-}
-
-function textOfCell(cell: unknown): string {
-  if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? "#DATE!";
-  // Excel shows 15 digits, and stores 46.3% as 0.46299999999999997.
-  if (typeof cell === "number") return String(Number(cell.toPrecision(15)));
-  return String(cell ?? "");
 }

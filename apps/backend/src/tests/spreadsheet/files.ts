@@ -43,7 +43,10 @@ export async function cellarOf(member: TestMember) {
 }
 
 /** Cells by address. `{ day }` is a serial number that is formatted as a date. */
-type Cells = Record<string, string | number | { day: number }>;
+type Cells = Record<
+  string,
+  string | number | { day: number } | { error: string }
+>;
 
 const RELATION =
   "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
@@ -85,5 +88,7 @@ function cellXml(address: string, value: Cells[string]) {
   if (typeof value === "string")
     return `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
   if (typeof value === "number") return `<c r="${address}"><v>${value}</v></c>`;
+  if ("error" in value)
+    return `<c r="${address}" t="e"><v>${value.error}</v></c>`;
   return `<c r="${address}" s="1"><v>${value.day}</v></c>`;
 }

@@ -132,7 +132,25 @@ test("10,000 rows are read", async ({ member }) => {
   ).toHaveLength(10_000);
 });
 
+test("a formula's error is named, not read as an empty cell", async ({
+  member,
+}) => {
+  const workbook = workbookOf({
+    Bottles: {
+      A1: "Name",
+      B1: "Level",
+      A2: "Glen Test",
+      B2: { error: "#DIV/0!" },
+    },
+  });
+
+  expect(await rowsOf(member, workbook)).toMatchObject([
+    { error: expect.stringContaining("#DIV/0!") },
+  ]);
+});
+
 const TOO_LARGE = {
+  "a million rows": `Name\n${"Gin\n".repeat(1_000_000)}`,
   "10,001 rows": `Name\n${"Glen Test\n".repeat(10_001)}`,
   "a list that goes on after 100,000 empty rows": `Name\nGlen Test${"\n".repeat(100_000)}Ron Test`,
   "a workbook that unpacks to over 5 MB": workbookOf({
