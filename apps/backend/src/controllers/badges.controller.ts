@@ -44,9 +44,14 @@ export async function awardBadges(
   const goalsMet = measures.map(
     (measure) => sql`(measure = ${measure} AND goal <= ${counts[measure]})`,
   );
+  // MATERIALIZED, so that nothing is counted for a member who has the measure's every badge.
   await sql`
+    WITH unearned AS MATERIALIZED (
+      SELECT code, measure, goal FROM badges
+      WHERE code <> ALL (ARRAY(SELECT "badgeCode" FROM "userBadges" WHERE "userId" = ${userId}))
+    )
     INSERT INTO "userBadges" ("userId", "badgeCode")
-    SELECT ${userId}, code FROM badges WHERE ${sql.join(goalsMet, sql` OR `)}
+    SELECT ${userId}, code FROM unearned WHERE ${sql.join(goalsMet, sql` OR `)}
     ORDER BY code
     ON CONFLICT DO NOTHING
   `.execute(db);

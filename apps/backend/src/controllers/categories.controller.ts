@@ -1,7 +1,7 @@
 import type { Category, Origin } from "@copita/validators/catalog";
 import type { List } from "@copita/validators/page";
 import { SPIRIT_TYPES } from "@copita/validators/spirit";
-import type { NotNull } from "kysely";
+import { type NotNull, sql } from "kysely";
 import type { Db } from "@/schema/tables";
 
 /** Keeps the counts until any instance changes the catalog, so they are never out of date. */
@@ -24,7 +24,7 @@ export async function listOrigins(db: Db): Promise<List<Origin>> {
   const items = await db
     .selectFrom("spirits")
     .select((eb) => ["country", eb.fn.countAll<number>().as("count")])
-    .where("status", "=", "active")
+    .where("status", "=", sql.lit("active"))
     .where("country", "is not", null)
     .$narrowType<{ country: NotNull }>()
     .groupBy("country")
@@ -38,7 +38,7 @@ async function countCategories(db: Db): Promise<Category[]> {
   const counted = await db
     .selectFrom("spirits")
     .select((eb) => ["type", eb.fn.countAll<number>().as("count")])
-    .where("status", "=", "active")
+    .where("status", "=", sql.lit("active"))
     .groupBy("type")
     .execute();
   return SPIRIT_TYPES.map(

@@ -9,6 +9,7 @@ import {
   type SqlBool,
   sql,
 } from "kysely";
+import { PLAN_EACH_TIME } from "@/schema/prepared-statements";
 import type { Db, Tables } from "@/schema/tables";
 import { compatibilitySql } from "@/search/compatibility-sql";
 import { BEST_KNOWN } from "@/search/spirit-order";
@@ -33,6 +34,7 @@ export async function findBestMatches(
     .orderBy("popularity", "desc")
     .orderBy("id")
     .limit(IDEAS_SHOWN)
+    .modifyEnd(PLAN_EACH_TIME)
     .execute();
 
   const scored = best.filter(({ score }) => score !== null);

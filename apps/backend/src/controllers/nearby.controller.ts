@@ -32,7 +32,13 @@ export function createNearbyFinder({
   db,
   now,
 }: Services): (position: Position) => Promise<Nearby> {
-  const kept = new LRUCache<string, Tally>({ max: TALLIES_KEPT });
+  // Members who ask while a tally is being taken share it.
+  const kept = new LRUCache<string, Tally, { centre: Cell; since: Date }>({
+    max: TALLIES_KEPT,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context }) =>
+      takeTally(db, context.centre, context.since),
+  });
 
   return async (position) => {
     const centre = toCell(position);
@@ -43,8 +49,7 @@ export function createNearbyFinder({
     );
 
     const key = JSON.stringify([centre, since, revision]);
-    const tally = kept.get(key) ?? (await takeTally(db, centre, since));
-    kept.set(key, tally);
+    const tally = await kept.forceFetch(key, { context: { centre, since } });
 
     const ranked = await withActiveSpirits(db, tally.ranking);
     return {

@@ -1,3 +1,4 @@
+import { MAX_SPREADSHEET_MEGABYTES } from "@copita/validators/cellar-import";
 import { MAX_PHOTO_MEGABYTES } from "@copita/validators/photo";
 import type { MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
@@ -9,7 +10,7 @@ const MULTIPART_FRAMING_BYTES = 4096;
 const USUAL_MEGABYTES = 1;
 const MEGABYTES_BY_PATH = new Map([
   ["/media", MAX_PHOTO_MEGABYTES],
-  ["/cellar/import/preview", 5],
+  ["/cellar/import/preview", MAX_SPREADSHEET_MEGABYTES],
   ["/cellar/import", 15],
 ]);
 

@@ -26,6 +26,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE INDEX spirits_by_rating ON spirits (
       (-coalesce("ratingAvg", 0)), (-"ratingCount"::float8), (-popularity::float8), "searchText", id
     ) WHERE status = 'active';
+    CREATE INDEX spirits_by_country ON spirits (country, type) WHERE status = 'active';
+    CREATE INDEX spirits_by_age ON spirits ("ageYears") WHERE status = 'active';
 
     -- What a typo can be corrected to. A word that has left the catalog may stay: it finds nothing.
     CREATE TABLE "catalogWords" (word text COLLATE "C" PRIMARY KEY);
@@ -58,7 +60,7 @@ export async function down(db: Kysely<unknown>): Promise<void> {
   await sql`
     DROP FUNCTION "recordCatalogWords" CASCADE;
     DROP TABLE "catalogWords";
-    DROP INDEX spirits_by_popularity, spirits_by_name, spirits_by_rating;
+    DROP INDEX spirits_by_popularity, spirits_by_name, spirits_by_rating, spirits_by_country, spirits_by_age;
     ALTER TABLE spirits DROP "searchTerms", ${sql.join(aromaColumns)};
   `.execute(db);
 }

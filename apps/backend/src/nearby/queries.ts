@@ -7,6 +7,8 @@ const SPIRITS_SHOWN = 20;
 
 const IS_IN_STRIP = sql`lat = strips.parallel AND lng BETWEEN strips.west AND strips.east`;
 
+const MOST_SEEN_FIRST = sql`"memberCount" DESC, latest DESC, "spiritId"`;
+
 export interface SpiritCrowd {
   spiritId: string;
   memberCount: number;
@@ -18,16 +20,18 @@ export async function rankSpirits(
   area: Strip[],
   since: Date,
 ): Promise<SpiritCrowd[]> {
+  // Sorted before the join too, so that only the leaders are looked up in the catalog.
   const { rows } = await sql<SpiritCrowd>`
     WITH ranked AS (
       SELECT "spiritId", count(DISTINCT "userId") AS "memberCount", max("createdAt") AS latest
       FROM ${stripsOf(area)} JOIN sightings ON ${IS_IN_STRIP}
       WHERE "createdAt" > ${since}
       GROUP BY "spiritId"
+      ORDER BY ${MOST_SEEN_FIRST}
     )
     SELECT "spiritId", "memberCount"
     FROM ranked JOIN spirits ON spirits.id = "spiritId" AND status = 'active'
-    ORDER BY "memberCount" DESC, latest DESC, "spiritId"
+    ORDER BY ${MOST_SEEN_FIRST}
     LIMIT ${sql.lit(SPIRITS_SHOWN)}
   `.execute(db);
   return rows;

@@ -1,8 +1,9 @@
-import type {
-  PostgresCursor,
-  PostgresPool,
-  PostgresPoolClient,
-  PostgresQueryResult,
+import {
+  type PostgresCursor,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type PostgresQueryResult,
+  sql,
 } from "kysely";
 import pg from "pg";
 
@@ -12,6 +13,11 @@ const MAX_STATEMENTS = 1000;
 
 // "Cached plan must not change result type", after another instance has migrated.
 const STALE_STATEMENT_CODE = "0A000";
+
+const UNPREPARED_MARK = "/* planned each time */";
+
+/** Ends a query whose best plan depends on its values. Prepared, it would soon get one plan for all of them. */
+export const PLAN_EACH_TIME = sql.raw(UNPREPARED_MARK);
 
 const names = new Map<string, string>();
 let namesGiven = 0;
@@ -55,6 +61,7 @@ class PreparingClient implements PostgresPoolClient {
 function nameOf(text: string, values: readonly unknown[]): string | undefined {
   // Text with no parameters may hold several statements, which cannot be prepared.
   if (values.length === 0 || values.length > MAX_PARAMETERS) return undefined;
+  if (text.endsWith(UNPREPARED_MARK)) return undefined;
 
   if (!names.has(text) && names.size < MAX_STATEMENTS) {
     namesGiven += 1;

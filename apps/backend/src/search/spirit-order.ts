@@ -10,7 +10,7 @@ export type Rank = RawBuilder<number>;
 
 // These are spelled as in the indexes that serve them.
 export const BEST_KNOWN: Rank = sql`-popularity::float8`;
-const BEST_RATED: Rank = sql`-coalesce("ratingAvg", 0)`;
+export const BEST_RATED: Rank = sql`-coalesce("ratingAvg", 0)`;
 const MOST_REVIEWED: Rank = sql`-"ratingCount"::float8`;
 
 /** What a list is sorted by, before the name. */

@@ -4,7 +4,7 @@ import type { Page, PageQuery } from "@copita/validators/page";
 import type { SpiritSummary } from "@copita/validators/spirit";
 import {
   type Expression,
-  type ExpressionBuilder,
+  expressionBuilder,
   type RawBuilder,
   type Selectable,
   type SqlBool,
@@ -13,15 +13,20 @@ import {
 import { z } from "zod";
 import { readCursor, toPage } from "@/controllers/paging";
 import { SPIRIT_SUMMARY_COLUMNS } from "@/controllers/spirits.controller";
+import { PLAN_EACH_TIME } from "@/schema/prepared-statements";
 import type { Db, Tables } from "@/schema/tables";
 import type { Readings } from "./readings";
-import { BEST_KNOWN, type Rank } from "./spirit-order";
+import { BEST_KNOWN, BEST_RATED, type Rank } from "./spirit-order";
 import { hasTerms } from "./tsquery";
 
 const BEST_KNOWN_COUNT = 2500;
 
+const keySchema = z.tuple([z.array(z.number()), textSchema(1000), idSchema]);
+
 type SpiritRow = Selectable<Tables["spirits"]>;
 type SpiritRows = RawBuilder<SpiritRow>;
+
+const eb = expressionBuilder<{ spirits: SpiritRow }, "spirits">();
 
 export const ACTIVE_SPIRITS: SpiritRows = sql`SELECT * FROM spirits WHERE status = 'active'`;
 
@@ -52,6 +57,7 @@ export async function readPageOfSpirits(
   { limit, cursor, ...filters }: SpiritFilters & PageQuery,
 ): Promise<Page<SpiritSummary>> {
   const order = sql.join([...ranks, sql.ref("searchText"), sql.ref("id")]);
+  const conditions = conditionsFor(filters);
   let query = db
     .selectFrom(sql<SpiritRow>`(${rows})`.as("spirits"))
     .select([
@@ -59,20 +65,14 @@ export async function readPageOfSpirits(
       "searchText",
       sql<number[]>`ARRAY[${sql.join(ranks)}]::float8[]`.as("ranks"),
     ])
-    .where((eb) => passes(eb, filters))
     .orderBy(order)
     .limit(limit + 1);
 
-  const last = readCursor(
-    cursor,
-    z.tuple([
-      z.array(z.number()).length(ranks.length),
-      textSchema(1000),
-      idSchema,
-    ]),
-  );
-  if (last)
-    query = query.where(sql<SqlBool>`(${order}) > (${sql.join(last.flat())})`);
+  if (cursor)
+    query = query.where(sql<SqlBool>`(${order}) > (${keyIn(cursor, ranks)})`);
+  // A common filter is best met by walking the list's order, and a rare one by its own index.
+  if (conditions.length > 0)
+    query = query.where(eb.and(conditions)).modifyEnd(PLAN_EACH_TIME);
 
   const page = toPage(await query.execute(), limit, (row) => [
     row.ranks,
@@ -85,15 +85,26 @@ export async function readPageOfSpirits(
   };
 }
 
-function passes(
-  eb: ExpressionBuilder<{ spirits: SpiritRow }, "spirits">,
-  { type, country, minAge, maxAge, minRating }: SpiritFilters,
-): Expression<SqlBool> {
+function keyIn(cursor: string, ranks: Rank[]): RawBuilder<unknown> {
+  const key = readCursor(
+    cursor,
+    keySchema.refine(([values]) => values.length === ranks.length),
+  );
+  return sql.join(key?.flat() ?? []);
+}
+
+function conditionsFor({
+  type,
+  country,
+  minAge,
+  maxAge,
+  minRating,
+}: SpiritFilters): Expression<SqlBool>[] {
   const conditions = [];
   if (type) conditions.push(eb("type", "=", type));
   if (country) conditions.push(eb("country", "=", country));
   if (minAge) conditions.push(eb("ageYears", ">=", minAge));
   if (maxAge !== undefined) conditions.push(eb("ageYears", "<=", maxAge));
-  if (minRating) conditions.push(eb("ratingAvg", ">=", minRating));
-  return eb.and(conditions);
+  if (minRating) conditions.push(eb(BEST_RATED, "<=", -minRating));
+  return conditions;
 }
