@@ -6,7 +6,7 @@ import {
 } from "@copita/validators/push";
 import { loggableStack } from "@/logging";
 import type { Services } from "@/services";
-import { findCaller } from "./sessions.controller";
+import { findCallers } from "./sessions.controller";
 
 interface Socket {
   send(text: string): void;
@@ -46,7 +46,7 @@ export function relayPushes(
 
   async function send(text: string): Promise<void> {
     // A session that cannot be checked counts as ended. The phone connects again.
-    const caller = await findCaller(services, token).catch(() => undefined);
+    const [caller] = await findCallers(services, [token]).catch(() => []);
     if (caller) socket.send(text);
     else socket.close();
   }

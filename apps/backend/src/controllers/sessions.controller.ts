@@ -31,24 +31,28 @@ export async function startSession(
   return token;
 }
 
-export async function findCaller(
+/** In the order of `tokens`, with undefined for one that signs nobody in. */
+export async function findCallers(
   { db, pool, now }: Services,
-  token: string,
-): Promise<Caller | undefined> {
-  // Every request runs this. Naming it lets PostgreSQL plan it once per connection.
+  tokens: readonly string[],
+): Promise<(Caller | undefined)[]> {
+  const hashes = tokens.map(hashOf);
+  // The inner SELECT hides how many hashes there are, or PostgreSQL would plan this afresh for each request.
   const { rows } = await pool.query<Caller & { needsRenewal: boolean }>({
-    name: "find-caller",
+    name: "find-callers",
     text: `
       SELECT users.id, users.role, sessions."tokenHash",
         sessions."expiresAt" - $2::timestamptz < '${SESSION_LIFETIME_DAYS - 1} days' AS "needsRenewal"
       FROM sessions JOIN users ON users.id = sessions."userId"
-      WHERE sessions."tokenHash" = $1 AND sessions."expiresAt" > $2
+      WHERE sessions."tokenHash" = ANY ((SELECT $1::text[])::text[]) AND sessions."expiresAt" > $2
         AND users."suspendedAt" IS NULL AND users."deletionRequestedAt" IS NULL`,
-    values: [hashOf(token), now()],
+    values: [hashes, now().toISOString()],
   });
-  const [caller] = rows;
-  if (caller?.needsRenewal) await renewSession(db, caller, now());
-  return caller;
+  for (const caller of rows)
+    if (caller.needsRenewal) await renewSession(db, caller, now());
+
+  const callers = new Map(rows.map((caller) => [caller.tokenHash, caller]));
+  return hashes.map((tokenHash) => callers.get(tokenHash));
 }
 
 export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {

@@ -1,8 +1,7 @@
 import type { SpiritSummary } from "@copita/validators/spirit";
-import { expressionBuilder, type RawBuilder, sql } from "kysely";
-import { jsonObjectFrom } from "kysely/helpers/postgres";
+import { type RawBuilder, sql } from "kysely";
 import { notFound } from "@/errors";
-import type { Db, Tables, Trx } from "@/schema/tables";
+import type { Db, Trx } from "@/schema/tables";
 
 export const SPIRIT_SUMMARY_COLUMNS = [
   "spirits.id",
@@ -21,14 +20,19 @@ export const SPIRIT_SUMMARY_COLUMNS = [
   "spirits.communityAroma",
 ] as const;
 
+// As text, because Kysely would spell the list out again for every query.
+const SUMMARY_LIST = sql.raw(
+  SPIRIT_SUMMARY_COLUMNS.map(
+    (column) => `"${column.replace(".", '"."')}"`,
+  ).join(", "),
+);
+
 /** The spirit that `column` points to, to select as one nested field. */
 export function spiritSummaryOf(column: string): RawBuilder<SpiritSummary> {
-  return jsonObjectFrom(
-    expressionBuilder<Tables>()
-      .selectFrom("spirits")
-      .select(SPIRIT_SUMMARY_COLUMNS)
-      .where("spirits.id", "=", sql.ref<string>(column)),
-  ).$notNull();
+  return sql`(
+    SELECT to_json(summary)
+    FROM (SELECT ${SUMMARY_LIST} FROM spirits WHERE spirits.id = ${sql.ref(column)}) AS summary
+  )`;
 }
 
 /** Adds its spirit to each entry, in the same order, and drops entries whose spirit is not active. */

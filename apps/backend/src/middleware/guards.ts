@@ -1,5 +1,6 @@
+import DataLoader from "dataloader";
 import type { MiddlewareHandler } from "hono";
-import { findCaller } from "@/controllers/sessions.controller";
+import { findCallers } from "@/controllers/sessions.controller";
 import { Refusal } from "@/errors";
 import type { Services } from "@/services";
 import type { RequestContext } from "./context";
@@ -9,11 +10,17 @@ import { sessionTokenOf } from "./session-token";
 export function membersOnly(
   services: Services,
 ): MiddlewareHandler<RequestContext> {
+  // Requests that arrive together share one query. Nothing is kept, so a sign-out holds at once.
+  const callers = new DataLoader(
+    (tokens: readonly string[]) => findCallers(services, tokens),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+
   return async (c, next) => {
     if (!routePatternOf(c)) return c.notFound();
 
     const token = sessionTokenOf(c);
-    const caller = token && (await findCaller(services, token));
+    const caller = token && (await callers.load(token));
     if (!caller) throw new Refusal(401, "signed_out", "Sign in to continue.");
 
     c.set("caller", caller);

@@ -21,8 +21,6 @@ import { hasTerms } from "./tsquery";
 
 const BEST_KNOWN_COUNT = 2500;
 
-const keySchema = z.tuple([z.array(z.number()), textSchema(1000), idSchema]);
-
 type SpiritRow = Selectable<Tables["spirits"]>;
 type SpiritRows = RawBuilder<SpiritRow>;
 
@@ -68,8 +66,10 @@ export async function readPageOfSpirits(
     .orderBy(order)
     .limit(limit + 1);
 
-  if (cursor)
-    query = query.where(sql<SqlBool>`(${order}) > (${keyIn(cursor, ranks)})`);
+  const last = cursor && readCursor(cursor, keySchemaFor(ranks));
+  if (last)
+    query = query.where(sql<SqlBool>`(${order}) > (${sql.join(last.flat())})`);
+
   // A common filter is best met by walking the list's order, and a rare one by its own index.
   if (conditions.length > 0)
     query = query.where(eb.and(conditions)).modifyEnd(PLAN_EACH_TIME);
@@ -85,12 +85,12 @@ export async function readPageOfSpirits(
   };
 }
 
-function keyIn(cursor: string, ranks: Rank[]): RawBuilder<unknown> {
-  const key = readCursor(
-    cursor,
-    keySchema.refine(([values]) => values.length === ranks.length),
-  );
-  return sql.join(key?.flat() ?? []);
+function keySchemaFor(ranks: Rank[]): z.ZodType<[number[], string, string]> {
+  return z.tuple([
+    z.array(z.number()).length(ranks.length),
+    textSchema(1000),
+    idSchema,
+  ]);
 }
 
 function conditionsFor({

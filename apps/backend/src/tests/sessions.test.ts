@@ -17,6 +17,23 @@ test("a session ends at sign-out", async ({ member }) => {
   expect((await member.get("/me")).status).toBe(401);
 });
 
+test("requests that arrive together are each answered as their own member", async ({
+  api,
+}) => {
+  const members = await Promise.all(
+    Array.from({ length: 8 }, () => api.member()),
+  );
+  const [signedOut, ...signedIn] = members;
+  await signedOut.delete("/me/session");
+
+  const replies = await Promise.all(members.map((member) => member.get("/me")));
+
+  expect(replies.map(({ body }) => body.id)).toEqual([
+    undefined,
+    ...signedIn.map(({ id }) => id),
+  ]);
+});
+
 test("a session expires after 180 days without use", async ({
   api,
   member,
