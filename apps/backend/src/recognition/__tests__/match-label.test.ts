@@ -138,6 +138,14 @@ test("an expression that the catalog lacks does not open the flagship", async ()
   });
 });
 
+test("a famous bottle that barely fits does not hide one that fits well", async () => {
+  const spirits = [{ name: "Ora", popularity: 100 }, "Kilbrannan Harbour"];
+
+  expect((await scan(spirits, ["KILBRANNAN", ["ORA", 15]])).offered).toContain(
+    "Kilbrannan Harbour",
+  );
+});
+
 test("an unknown brand matches nothing, though its other words are known", async () => {
   expect(
     (await scan(RANGE, ["ZORVATH", "12 YEARS OLD", "SCOTCH WHISKY"])).offered,

@@ -49,7 +49,8 @@ export function matchLabel(
     .sort((a, b) => scoreOf(b) - scoreOf(a))
     .slice(0, MAX_CANDIDATES);
   const [best] = ranked;
-  if (!best || strengthOf(best) < MIN_MATCH_STRENGTH) return [];
+  if (!best || Math.max(...ranked.map(strengthOf)) < MIN_MATCH_STRENGTH)
+    return [];
 
   // The candidates share the confidence with two more answers: nothing, and a bottle that we lack.
   const scores = [
