@@ -195,3 +195,21 @@ describe("whatever the rows say", () => {
     );
   });
 });
+
+test("a rye on the vodka shelf is a vodka", () => {
+  const { spirits } = catalogOf({ name: "TESTOV RYE", category: "VODKA" });
+
+  expect(spirits).toMatchObject([{ type: "vodka" }]);
+});
+
+test("a bourbon named after crème brûlée is not a liqueur", () => {
+  const { spirits } = catalogOf({ name: "OLD TEST CREME BRULEE BOURBON" });
+
+  expect(spirits).toMatchObject([{ type: "bourbon" }]);
+});
+
+test("a quotation mark written as HTML is left out of a name", () => {
+  expect(catalogOf({ name: "TESTMORE &quot;HARBOUR&quot;" }).names).toEqual([
+    "Testmore Harbour",
+  ]);
+});

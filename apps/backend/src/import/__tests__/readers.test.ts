@@ -79,10 +79,12 @@ describe("Iowa", () => {
     const csv = file(
       "Item Number,Category Name,Item Description,Vendor Name,Bottle Volume (ml),Proof,UPC",
       "5,MEZCAL,HA TESTERO JOVEN USE CODE 77,TEST LLC,750,90,200000000011",
+      "6,MEZCAL,SPECIAL ORDER TESTERO ORO USE ITEM CODE 7,TEST LLC,750,90,",
     );
 
     expect(readIowaCsv(csv)).toMatchObject([
       { name: "TESTERO JOVEN", abvPct: 45 },
+      { name: "TESTERO ORO" },
     ]);
   });
 
@@ -123,6 +125,17 @@ test("New York's names run on into the next column", () => {
 
   expect(readNewYork(csv)).toMatchObject([
     { name: "GLEN TEST SINGLE CASK", abvPct: 46.9 },
+  ]);
+});
+
+test("New York's domestic flag gives no country", () => {
+  const csv = file(
+    "Brand Label Serial Number,Brand Label Name,License Type Code,Product Description,Domestic (D) or Imported (I)",
+    "9,TESTOV 80PF,652,VODKA,D",
+  );
+
+  expect(readNewYork(csv)).toEqual([
+    expect.not.objectContaining({ country: "United States" }),
   ]);
 });
 

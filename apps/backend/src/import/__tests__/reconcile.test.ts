@@ -165,3 +165,36 @@ describe("a barcode", () => {
     },
   );
 });
+
+describe("a label that only New York lists", () => {
+  test.each([
+    ["strength", { name: "TESTMORE HARBOUR 12YR", abvPct: null }],
+    ["kind", { name: "TESTMORE HARBOUR", category: "" }],
+    ["name beyond one word", { name: "TESTMORE" }],
+  ])("is left out if it gives no %s", (_, row) => {
+    expect(catalogOf({ ...row, list: "new-york" }).names).toEqual([]);
+  });
+
+  test("is kept if it describes a bottle", () => {
+    expect(
+      catalogOf({ name: "TESTMORE HARBOUR", list: "new-york" }).names,
+    ).toEqual(["Testmore Harbour"]);
+  });
+});
+
+describe("a house that a list gives only as the producer", () => {
+  const namesOf = (name: string) =>
+    catalogOf({
+      name,
+      producer: "Mackmyra Svensk Whisky AB",
+      list: "systembolaget",
+    }).names;
+
+  test("begins the name", () => {
+    expect(namesOf("Testvik")).toEqual(["Mackmyra Testvik"]);
+  });
+
+  test("is not added twice", () => {
+    expect(namesOf("Testvik by Mackmyra")).toEqual(["Testvik by Mackmyra"]);
+  });
+});

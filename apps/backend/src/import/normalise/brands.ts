@@ -24,7 +24,7 @@ const BRANDS_BY_SPELLING = new Map(
   }),
 );
 
-interface BrandedName {
+export interface BrandedName {
   brand: Brand | null;
   words: Word[];
 }

@@ -19,6 +19,7 @@ export type DropReason =
   | "private barrel"
   | "names only a brand or range"
   | "name cannot be read"
+  | "left out by name"
   | "too like another spirit to tell";
 
 const PACKS = phraseSet(PACK_WORDS);

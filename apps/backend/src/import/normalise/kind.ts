@@ -54,8 +54,11 @@ export function classify(
   words: Word[],
   clues: Clues,
 ): { kind: Kind; isKindNamed: boolean } {
-  const named = kindsIn(withoutCasks(words), NAMED);
   const { shelved, branded } = clues;
+  // On the vodka shelf, rye is only the grain.
+  const named = kindsIn(withoutCasks(words), NAMED).filter(
+    ({ style }) => style !== "rye" || shelved?.type !== "vodka",
+  );
   const likeliest = named[0] ?? shelved ?? branded ?? guessKind(words, clues);
   if (isSweetened(likeliest, words, clues))
     return { kind: LIQUEUR, isKindNamed: true };

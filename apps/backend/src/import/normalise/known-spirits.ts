@@ -1,9 +1,10 @@
 import type { SpiritFacts } from "@copita/validators/spirit";
-import { findBrand } from "./brands";
+import { type BrandedName, findBrand } from "./brands";
 import { kindOfFacts } from "./kind";
 import type { Listing } from "./listing";
 import { joinTerms, readName } from "./name";
 import { joinNumbers } from "./numbers";
+import { rulingOn } from "./rulings";
 
 /** A spirit that the catalog already holds. */
 export interface KnownSpirit extends Pick<
@@ -18,16 +19,17 @@ export interface KnownSpirit extends Pick<
 /** Lets a spirit be compared with the lists' rows, so that they join it and make no twin. */
 export function listingsOf(spirit: KnownSpirit): Listing[] {
   return spirit.names.map((name) => {
-    const { brand, words } = findBrand(readName(name));
+    const { brand, words } = readProperName(name);
     return {
       key: name,
       source: "catalog",
       file: "",
       code: spirit.id,
-      words: joinNumbers(joinTerms(words)),
+      words,
       isCut: false,
       isGarbled: false,
       brand,
+      ruling: rulingOn(words, brand),
       kind: kindOfFacts(spirit),
       isKindNamed: true,
       shelf: [],
@@ -40,4 +42,10 @@ export function listingsOf(spirit: KnownSpirit): Listing[] {
       notes: null,
     };
   });
+}
+
+/** Reads a name that needs no mending. */
+export function readProperName(name: string): BrandedName {
+  const { brand, words } = findBrand(readName(name));
+  return { brand, words: joinNumbers(joinTerms(words)) };
 }

@@ -2,6 +2,7 @@ import type { Publisher } from "../sources/publishers";
 import type { Kind } from "../tables/kinds";
 import type { Origin } from "../tables/places";
 import type { Brand } from "./brands";
+import type { Ruling } from "./rulings";
 import type { Word } from "./words";
 
 /** One row of a list, in our own terms. */
@@ -18,6 +19,7 @@ export interface Listing {
   /** A short form in the name could not be written out. */
   isGarbled: boolean;
   brand: Brand | null;
+  ruling: Ruling;
   kind: Kind;
   /** The name gives the kind, which is surer than a shelf. */
   isKindNamed: boolean;

@@ -53,6 +53,7 @@ export function readName(listed: string): Word[] {
   const text = listed
     .replace(/[’‘`´]|''/g, "'")
     .replace(/[™®©\uFFFD]/g, "")
+    .replace(/&quot;?/gi, " ")
     .replace(QUOTED, " $1 ")
     .replace(BRACKETS, (_, inside: string) =>
       isNote(inside) ? " " : ` ${inside} `,

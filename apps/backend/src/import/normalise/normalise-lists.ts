@@ -18,6 +18,7 @@ import {
   hasShortForm,
   lengthenWords,
 } from "./repairs";
+import { rulingOn } from "./rulings";
 import { believableAbv } from "./strength";
 import { styleOf } from "./style";
 import { learnVocabulary } from "./vocabulary";
@@ -120,6 +121,7 @@ function toListing({
     isCut: row.isCut ?? false,
     isGarbled,
     brand,
+    ruling: rulingOn(words, brand),
     kind,
     isKindNamed,
     shelf,

@@ -16,6 +16,8 @@ export interface Bottling {
   abvPct: number | null;
   /** The spirit of the catalog that is among them. */
   spiritId: string | null;
+  /** Its name in the bottle tables. */
+  properName: string | null;
 }
 
 export function toBottling(listings: Listing[]): Bottling {
@@ -24,6 +26,20 @@ export function toBottling(listings: Listing[]): Bottling {
 
 export function joinBottlings(a: Bottling, b: Bottling): Bottling {
   return summarise([...a.listings, ...b.listings], [...a.names, ...b.names]);
+}
+
+/** Only a moderator merges two spirits of the catalog, and two lines of the bottle tables are two bottles. */
+export function areKnownApart(a: Bottling, b: Bottling): boolean {
+  if (a.spiritId && b.spiritId) return true;
+  return (
+    a.properName !== null &&
+    b.properName !== null &&
+    a.properName !== b.properName
+  );
+}
+
+export function isVouchedFor({ spiritId, properName }: Bottling): boolean {
+  return spiritId !== null || properName !== null;
 }
 
 export function listCount({ listings }: Bottling): number {
@@ -76,6 +92,7 @@ function summarise(listings: Listing[], names: string[][]): Bottling {
       commonest(exact.map(({ abvPct }) => abvPct)) ??
       commonest(listings.map(({ abvPct }) => abvPct)),
     spiritId: listings.find(({ source }) => source === "catalog")?.code ?? null,
+    properName: commonest(listings.map(({ ruling }) => ruling.properName)),
   };
 }
 

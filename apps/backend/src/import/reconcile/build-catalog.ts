@@ -3,12 +3,11 @@ import { type KnownSpirit, listingsOf } from "../normalise/known-spirits";
 import type { Listing } from "../normalise/listing";
 import type { NamedBarcode } from "../sources/list-row";
 import { awardBarcodes, type SizedBarcode } from "./barcodes";
-import { type Bottling, isBare } from "./bottling";
 import { describe, type Description } from "./describe";
-import { findDoubtful } from "./doubtful";
-import { foldListings } from "./fold-listings";
+import { foldListings, joinByProperName } from "./fold-listings";
 import { tellNamesakesApart } from "./namesakes";
 import { shareWithinRanges } from "./ranges";
+import { findUnfit } from "./unfit";
 
 export interface CatalogEntry {
   description: Description;
@@ -30,13 +29,14 @@ export function buildCatalog(
   listings: Listing[],
   known: KnownSpirit[],
 ): BuiltCatalog {
-  const bottlings = foldListings([...known.flatMap(listingsOf), ...listings]);
-  const barcodes = awardBarcodes(bottlings);
-  const unfit = findUnfit(bottlings, (bottling) => barcodes.has(bottling));
+  const folded = foldListings([...known.flatMap(listingsOf), ...listings]);
+  const unfit = findUnfit(folded);
+  const kept = joinByProperName(
+    folded.filter((bottling) => !unfit.has(bottling)),
+  );
+  const barcodes = awardBarcodes([...kept, ...unfit.keys()]);
   const described = new Map(
-    bottlings
-      .filter((bottling) => !unfit.has(bottling))
-      .map((bottling) => [bottling, describe(bottling)]),
+    kept.map((bottling) => [bottling, describe(bottling)]),
   );
 
   return {
@@ -60,30 +60,4 @@ export function buildCatalog(
       })),
     ),
   };
-}
-
-function findUnfit(
-  bottlings: Bottling[],
-  hasBarcode: (bottling: Bottling) => boolean,
-): Map<Bottling, DropReason> {
-  const unfit = new Map<Bottling, DropReason>();
-  for (const bottling of bottlings) {
-    if (bottling.spiritId) continue;
-    if (
-      bottling.fullestName.length === 0 ||
-      bottling.listings.every(({ isGarbled }) => isGarbled)
-    )
-      unfit.set(bottling, "name cannot be read");
-  }
-  for (const bottling of findDoubtful(
-    bottlings.filter((bottling) => !unfit.has(bottling)),
-    hasBarcode,
-  ))
-    unfit.set(
-      bottling,
-      isBare(bottling)
-        ? "names only a brand or range"
-        : "too like another spirit to tell",
-    );
-  return unfit;
 }

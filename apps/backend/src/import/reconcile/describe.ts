@@ -2,11 +2,10 @@ import type { SpiritFacts } from "@copita/validators/spirit";
 
 import { ageOf } from "../normalise/numbers";
 import { styleOf } from "../normalise/style";
-import { textOf } from "../normalise/words";
 import { commonest } from "../tally";
-import { type Bottling, hasKnownBrand, listCount } from "./bottling";
+import { type Bottling, listCount } from "./bottling";
 import { chooseName } from "./choose-name";
-import { isGeneric } from "./name-keys";
+import { withMaker } from "./makers";
 import { originOf } from "./origin";
 import { producerOf } from "./producers";
 
@@ -21,19 +20,18 @@ const POINTS_PER_FURTHER_LIST = 7;
 const POINTS_PER_SIZE = 3;
 
 export function describe(bottling: Bottling): Description {
-  const { listings, kind, abvPct } = bottling;
+  const { listings, abvPct, properName } = bottling;
+  const kind =
+    commonest(listings.map(({ ruling }) => ruling.kind)) ?? bottling.kind;
   const words = chooseName(bottling);
   const style = styleOf(kind, words);
   const producer = producerOf(listings);
   return {
-    name:
-      producer && lacksBrand(bottling)
-        ? `${producer} ${textOf(words)}`
-        : textOf(words),
+    name: properName ?? withMaker(words, bottling, producer),
     type: kind.type,
     style,
     producer,
-    ...originOf(bottling, style),
+    ...originOf(listings, kind, style),
     abvPct: abvPct && Math.round(abvPct * 100) / 100,
     ageYears:
       ageOf(words) ?? commonest(listings.map(({ words }) => ageOf(words))),
@@ -50,14 +48,5 @@ function popularityOf(bottling: Bottling): number {
     TOP_POPULARITY,
     POINTS_PER_FURTHER_LIST * (listCount(bottling) - 1) +
       POINTS_PER_SIZE * sizes,
-  );
-}
-
-/** Some lists give "Crème de Pêche" or "Sloe Gin" and leave the maker to another column. */
-function lacksBrand(bottling: Bottling): boolean {
-  return (
-    !hasKnownBrand(bottling) &&
-    listCount(bottling) === 1 &&
-    bottling.fullestName.every(isGeneric)
   );
 }

@@ -1,6 +1,6 @@
 import { isCareless } from "../sources/publishers";
 import { groupBy } from "../tally";
-import { type Bottling, isBare, listCount } from "./bottling";
+import { type Bottling, isBare, isVouchedFor, listCount } from "./bottling";
 import { lookalikesOf } from "./lookalikes";
 import { differOnlyByOmission } from "./resemblance";
 import {
@@ -26,7 +26,8 @@ export function findDoubtful(
   const byWord = groupBy(bottlings, ({ fullestName }) => fullestName);
   const weakestFirst = bottlings
     .filter(
-      (bottling) => !bottling.spiritId && listCount(bottling) <= MOST_LISTS,
+      (bottling) =>
+        !isVouchedFor(bottling) && listCount(bottling) <= MOST_LISTS,
     )
     .map((bottling) => ({
       bottling,

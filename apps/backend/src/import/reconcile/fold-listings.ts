@@ -49,6 +49,14 @@ export function foldListings(listings: Listing[]): Bottling[] {
   );
 }
 
+export function joinByProperName(bottlings: Bottling[]): Bottling[] {
+  return joinWhere(
+    bottlings,
+    ({ properName }) => (properName ? [properName] : []),
+    () => true,
+  );
+}
+
 function joinSameNames(bottlings: Bottling[]): Bottling[] {
   return joinWhere(bottlings, nameKeysOf, factsMatch);
 }

@@ -2,6 +2,7 @@ import { ageOf } from "../normalise/numbers";
 import { hasDigit } from "../normalise/words";
 import { groupBy } from "../tally";
 import {
+  areKnownApart,
   type Bottling,
   hasKnownBrand,
   hasOwnName,
@@ -39,7 +40,7 @@ export function joinFullerNames(bottlings: Bottling[]): Bottling[] {
     if (
       !ours ||
       !theirs ||
-      (ours.spiritId && theirs.spiritId) ||
+      areKnownApart(ours, theirs) ||
       soldSideBySide(ours, theirs)
     )
       continue;

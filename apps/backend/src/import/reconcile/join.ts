@@ -1,4 +1,4 @@
-import { type Bottling, joinBottlings } from "./bottling";
+import { areKnownApart, type Bottling, joinBottlings } from "./bottling";
 
 interface Host {
   bottling: Bottling;
@@ -14,11 +14,12 @@ export function joinWhere(
   const hostsByKey = new Map<string, Host[]>();
   for (const guest of bottlings.toSorted(bestKnownFirst)) {
     const keys = [...new Set(keysOf(guest))];
-    // Only a moderator merges two spirits of the catalog.
-    const candidates = guest.spiritId
-      ? []
-      : keys.flatMap((key) => hostsByKey.get(key) ?? []);
-    const match = candidates.find(({ bottling }) => areSame(bottling, guest));
+    const match = keys
+      .flatMap((key) => hostsByKey.get(key) ?? [])
+      .find(
+        ({ bottling }) =>
+          !areKnownApart(bottling, guest) && areSame(bottling, guest),
+      );
     const host = match ?? { bottling: guest };
     if (match) match.bottling = joinBottlings(match.bottling, guest);
     else hosts.push(host);

@@ -2,13 +2,14 @@ import type { SpiritFacts } from "@copita/validators/spirit";
 import { familyOf } from "../normalise/families";
 import type { Listing } from "../normalise/listing";
 import { whiskyOriginIn } from "../normalise/origin";
+import type { Kind } from "../tables/kinds";
 import { LEGAL_ORIGINS, type Origin } from "../tables/places";
-import type { Bottling } from "./bottling";
 
 type Clue = Partial<Origin> | null | undefined;
 
 export function originOf(
-  { listings, kind }: Bottling,
+  listings: Listing[],
+  kind: Kind,
   style: string | null,
 ): Pick<SpiritFacts, "country" | "region"> {
   const whiskies = familyOf(kind) === "whisky" ? listings : [];
@@ -19,16 +20,12 @@ export function originOf(
       brand?.kind?.type === "whisky" && kind.type === "rum" ? null : brand,
     ),
     ...whiskies.map(({ words }) => whiskyOriginIn(words)),
-    ...listings.map(({ source, origin }) =>
-      source === "new-york" ? null : origin,
-    ),
+    ...listings.map(({ origin }) => origin),
     // Iowa shelves every malt as Scotch.
     ...whiskies.map(({ source, shelf }) =>
       source === "iowa" ? null : whiskyOriginIn(shelf),
     ),
     ...listings.map(domesticShelf),
-    // New York calls some imports domestic.
-    ...listings.map(({ origin }) => origin),
   ];
   const country = surestFirst.find((clue) => clue?.country)?.country ?? null;
   const regions = surestFirst.flatMap(

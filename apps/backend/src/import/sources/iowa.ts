@@ -16,9 +16,9 @@ const HEADINGS = {
 const NAME_LENGTH = 60;
 
 // Highly allocated, special order, discontinued, do not order and the like.
-const LEADING_STOCK_NOTES = /^((HA|SOOH|DISCO|DNO|CM)\s+)+/;
+const LEADING_STOCK_NOTES = /^((HA|SOOH|DISCO|DNO|CM|SPECIAL ORDER)\s+)+/;
 const TRAILING_STOCK_NOTES =
-  /\s*(USE ?CODE|\bUSE( COD?| C| \d+)?$|\b(DISCO|DISC|DNO|NO VOR|SOOH|HA)\b).*/;
+  /\s*(USE ?(ITEM )?CODE|\bUSE( COD?| C| \d+)?$|\b(DISCO|DISC|DNO|NO VOR|SOOH|HA)\b).*/;
 
 const recordSchema = z.record(z.string(), z.unknown());
 

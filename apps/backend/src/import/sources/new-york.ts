@@ -2,12 +2,12 @@ import type { ListRow } from "./list-row";
 import { abvOfProof } from "./measures";
 import { type Cells, readCsv } from "./table";
 
+// Its "domestic" column is not read, since it also marks imports that are bottled in the United States.
 const HEADINGS = {
   code: ["Brand Label Serial Number"],
   name: ["Brand Label Name"],
   licence: ["License Type Code"],
   description: ["Product Description"],
-  provenance: ["Domestic (D) or Imported (I)"],
 };
 const LIQUOR_LICENCE = "652";
 
@@ -32,7 +32,6 @@ function readLabel(cell: Cells<keyof typeof HEADINGS>): ListRow {
       : cell("name"),
     category: cell("description"),
     isOtherDrink: cell("licence") !== LIQUOR_LICENCE,
-    country: cell("provenance") === "D" ? "United States" : undefined,
     abvPct: abvOfProof(proof?.[1] ?? ""),
   };
 }

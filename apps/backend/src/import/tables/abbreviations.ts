@@ -1,22 +1,22 @@
 /** Each wording, and the short forms and misspellings that lists use for it. */
 export const ABBREVIATIONS: Record<string, string> = {
   // Kinds of spirit
-  Añejo: "aejo, anej, anjo, anejos",
+  Añejo: "aejo, anjeo, anej, anjo, anejos",
   Blanco: "blnco, blco",
   Bourbon: "bbn, brbn, bourb, bour, burbon, bouron, bourbn, boubon",
   Brandy: "brndy, brdy",
-  Cognac: "cgnac, cog",
+  Cognac: "cgnac, cog, cogn",
   Cristalino: "crist, cristalno, crystalino",
   "Extra Añejo":
     "extra enejo, ex anejo, x anejo, xtra anejo, ext anejo, xa, extra anej",
   "Kentucky Straight Bourbon":
     "ksbw, ksb, ky sb, ky sbw, ky st bbn, ky st bourbon",
   Liqueur: "liq, liquer, liqeur, liqour, liqr, lqr",
-  "London Dry": "ld, lndn dry",
+  "London Dry": "ld, lndn dry, lond dry",
   Mezcal: "mescal, mzcal, mezcl",
   Moonshine: "mshine, mnshn, mnshine, moonshn",
   Reposado: "repo, rep, resposado, repos, rpsdo",
-  Scotch: "sctch",
+  Scotch: "sctch, scoth",
   Schnapps: "schnaps, schnp, schn",
   "Single Malt":
     "sm, sms, sing malt, sngl mlt, sngl malt, sgl malt, sgl mlt, single mlt, singel malt, smsw",
@@ -29,7 +29,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   Tequila: "teq, tequilla, tequlia, teqla",
   Vodka: "wodka, vod,  vdka, vdk, vodk",
   Whiskey:
-    "wsky, whsky, wsk, whsk, whisk, wky, whskey, whis, whk, whky, whi, whysky, wisky, whsikey, wiskey",
+    "wsky, whsky, wsk, whsk, whisk, wky, whskey, whis, whk, whky, whi, whysky, wisky, whsikey, wiskey, vhiskey",
 
   // Casks and bottling
   Barrel: "brrl, brl, bbl, barrl, brrel",
@@ -77,16 +77,23 @@ export const ABBREVIATIONS: Record<string, string> = {
   Special: "spec, spc, spcl",
   "US*1": "us 1, us1",
   Vintage: "vint",
+  Discovery: "discovry",
+  "Connoisseur's Choice": "conn choice",
 
   // Places and makers
   American: "amer, amrcn",
   "Bib & Tucker": "bib & tucker",
   Brothers: "bros",
   Canadian: "cdn, cndn",
+  Caribbean: "carribean",
+  Bunnahabhain: "bunnhabhain",
+  Martinique: "martinque",
+  Oaxaca: "oacaca",
+  Warehouse: "whse",
   Glenlivet: "glenlevit",
-  "Grande Champagne": "grand champagne, gr champagne",
+  "Grande Champagne": "grand champagne, gr champagne, grand champ",
   Kentucky: "ky",
-  Mountain: "mtn",
+  Mountain: "mtn, moutain, mountai",
   "New York": "ny",
   Pulteney: "pulteny",
   Tennessee: "tn, tenn, tennesse",
@@ -114,4 +121,25 @@ export const ABBREVIATIONS: Record<string, string> = {
   Peppermint: "pprmnt, pepp",
   Raspberry: "rasb, rasp, rasberry",
   White: "wht, vit",
+
+  // Slips that too few other names can correct
+  Aniversario: "aniversari",
+  Arroqueño: "arruqueno",
+  Artesanal: "aresanal",
+  Baijiu: "baiju",
+  Borderies: "bordeires",
+  Coffee: "coff",
+  Fettercairn: "fettercain",
+  Jalapeño: "jalpeno",
+  Laphroaig: "laphroaigh",
+  "Plum Brandy": "plum brady",
+  Pomegranate: "pomegran",
+  "Pumpkin Spice": "pump spice",
+  Solera: "solora",
+  Superior: "suprior",
+  Tobalá: "tobola",
+  Tomintoul: "tomintaol",
+  Vieille: "vielle",
+  Vieilles: "vielles",
+  Wheated: "wheatd",
 };

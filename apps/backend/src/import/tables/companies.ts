@@ -16,3 +16,10 @@ export const TRADER_WORDS = list(`
 export const MAKER_WORDS = list(
   "distillery, distilling, distillers, spirits, whiskey, brewing, winery",
 );
+
+/** Houses whose labels bear their name, although the Nordic lists give it only as the producer. */
+export const UNNAMED_HOUSES = list(`
+  Adelphi, Bache-Gabrielsen, Berry Bros. & Rudd, Blackadder, Bristol Spirits, Compagnie des Indes
+  Compass Box, Douglas Laing, Elixir Distillers, Gordon & MacPhail, Joseph Cartron, Mackmyra
+  Marzadro, Nonino, Pilzer, Pojer e Sandri, Roger Groult, Sansibar, Tevsjö, Wemyss, Zuidam
+`);

@@ -11,6 +11,7 @@ export const PACK_WORDS = list(`
   mold, molds, socks, towel, coasters, juicer, coupe, marg mix, traypack, piglets, spout, 50mls
   bag, keg, stocking, wreath, ornaments, candy canes, disp, displ, party yard, window box, shot ski
   flavorites, 12 days, tasting experience, monsters of smoke
+  tasting box, presentpack, trippelask, snapsar
 `);
 
 export const PRIVATE_BARREL_WORDS = list(`
@@ -20,6 +21,7 @@ export const PRIVATE_BARREL_WORDS = list(`
   hand selected, handpicked, hand picked, by the barrel, bcls, bcl, bcldb, olcc, hy vee, hyvee
   personal, personalized, bc liquor, barrel buy, barrel purchase, barrel selection program, ingredient
   barrel select program, sazerac barrel, longhorn steakhouse, top golf,  meijer
+  single barrel no, single barrel bottled no, bottled barrel no, staff barrel, staff pick
 `);
 
 /** Enough to show that a bottle holds a mixed drink, whatever its strength. */

@@ -10,7 +10,7 @@ export const TERMS = list(`
   Eau de Vie, Triple Sec, Triple Distilled, Irish Cream, Passion Fruit, Peanut Butter
   Root Beer, Cold Brew, Blue Agave, Grain Alcohol, Neutral Grain, New York, Puerto Rican
   Ultra Premium, Super Premium, Special Release, Special Edition, Pedro Ximénez
-  Very Special, Extra Old, Kentucky Spirit
+  Very Special, Extra Old, Kentucky Spirit, Crème Brûlée
 `);
 
 /** Words that plain title case gets wrong. */
@@ -24,6 +24,7 @@ export const SPELLINGS = list(`
   Crème, Café, Château, Cuvée, Frères, Père, Pêche, Mûre, Brûlée, Génépy, Millésime, Supérieure
   Napoléon, Ambré, d'Or, d'Oro, d'Age, L'Orange, L'Or, L'Essence, L'Esprit, Curaçao, Cachaça
   Càirdeas, A'bunadh, Nàdurra, S'mores, O'Clock, PiggyBack, DoubleWood, PortWood
+  CCD, HDC, HRD, HSE, RWB, DSP, ESP, GPS, KGB, KWV, MFM, RY3, VSQ, VXOP, CYPB, HLCF, TKS, WP
 `);
 
 /** Written small inside a name. */

@@ -3,7 +3,9 @@ export const BRAND_ALIASES: Record<string, string> = {
   "99": "99 Brand",
   "1792": "1792 Ridgemont Reserve, Ridgemont Reserve 1792",
   "1800": "Jose Cuervo 1800, Cuervo 1800, 1800 Reserva, Reserva 1800",
-  "Alexander Murray": "Alex Murray, Alexander Murray & Co",
+  Adelphi: "Adelph Selection",
+  "Alexander Murray":
+    "Alex Murray, Alexander Murray & Co, Alexander Murray & Company",
   "Appleton Estate": "Appleton, Appleton Est",
   Arran: "Isle of Arran, Arran Malt",
   Benchmark: "McAfee's Benchmark",

@@ -1,5 +1,6 @@
 import type { BrandGroup } from "./brand";
 import { AGAVE } from "./agave";
+import { AMERICAN_INDEPENDENTS } from "./american-independents";
 import { BRANDY } from "./brandy";
 import { KENTUCKY_AND_TENNESSEE } from "./kentucky-and-tennessee";
 import { LIQUEURS } from "./liqueurs";
@@ -13,6 +14,7 @@ import { WORLD_WHISKY } from "./world-whisky";
 /** The brands with the most rows in the lists. Model-written. */
 export const BRAND_GROUPS: BrandGroup[] = [
   ...AGAVE,
+  ...AMERICAN_INDEPENDENTS,
   ...BRANDY,
   ...KENTUCKY_AND_TENNESSEE,
   ...LIQUEURS,
