@@ -8,8 +8,9 @@ export const BOTTLE_KINDS: [kind: Kind, names: string][] = [
       Bardstown Amaro Nonino Collaboration, Burnside Buckman Reserve
       Burnside Buckman Reserve Cask Strength, Long Road Single Barrel Nocino Cask Strength Bourbon
       Oak & Eden 4 Grain & Spire, Penelope Architect Private Batch Crème Brûlée
-      Penelope Estate Collection Single Barrel 10 Year Old, Remus High West Rye
-      Rhetoric 23 Year Old, Skyy Old Ripy
+      Penelope Estate Collection Single Barrel, Penelope Estate Collection Single Barrel 10 Year Old
+      Remus High West Rye, Rhetoric 23 Year Old
+      Skyy Old Ripy
     `,
   ],
   [
@@ -174,28 +175,29 @@ export const BOTTLE_KINDS: [kind: Kind, names: string][] = [
       E.H. Taylor Straight Rye Barrel, Field & Stream Fall 2025 Honey Pecan
       George Dickel No. 8, Gold Spot
       High n Wicked Aeneas Coffey, High n Wicked The Judge
-      Hudson Short Stack, Kaiyo 5 Wood Japanese Whisky
-      Kaiyo Whisky The Signature, King's Creek Tennessee Sour Mash Whiskey
-      Knobel Tennessee Whiskey, Little Book Chapter 4 Lessons Honored
-      Omar Bourbon Type, Penelope American Light 18 Year Old
-      Rabbit Hole Boxergrail Straight Rye Whiskey, Revelton Private Whiskey Barrel Selection
-      Rossville Union Barrel Proof 117, Rossville Union Bottled in Bond 6 Year Old
-      Sagamore Calvados Finish, Sir Winston Apple
-      Sir Winston Peach, Slipknot No. 9 Red Cask
-      Smooth Ambler Founder's Cask Strength, Son of Bourye
-      Stranahan's Blue Peak, Stranahan's Colorado Whiskey
-      Stranahan's Diamond Peak, Stranahan's Diamond Peak Caribbean Rum Cask
-      Stranahan's Sherry Cask, Templeton Master Distillers Release
-      The QuintEssential Single Cask Series Cabernet Cask Finish, The QuintEssential Single Cask Series Chardonnay Puncheon
-      The QuintEssential Single Cask Series Ex Bourbon Cask, The QuintEssential Single Cask Series Marquette Cask Finish
-      The QuintEssential Single Cask Series Moscatel, The QuintEssential Single Cask Series New American Oak
-      The QuintEssential Single Cask Series Peated Amontillado Sherry, The QuintEssential Single Cask Series Peated Sauternes
-      The QuintEssential Single Cask Series Sauternes Cask Finish, The QuintEssential Single Cask Series Tawny Port
-      The QuintEssential Single Cask Series Tokaji, The QuintEssential Special Release No. Five
-      The QuintEssential Special Release Wine Club First Meeting, Two Stacks Apricot Brandy Cask Finish
-      Wemyss Malts Caribbean Crème Invergordon 1988 26 Year Old, WhistlePig Beyond Bonded Wheat Whiskey
-      WhistlePig Homestock, Wilderness Trail Settlers Select
-      Woodford Reserve Straight Wheat, Wyatt Earp Barrel Proof
+      Hudson Short Stack, Jefferson's Rye Cognac
+      Kaiyo 5 Wood Japanese Whisky, Kaiyo Whisky The Signature
+      King's Creek Tennessee Sour Mash Whiskey, Knobel Tennessee Whiskey
+      Little Book Chapter 4 Lessons Honored, Omar Bourbon Type
+      Penelope American Light 18 Year Old, Rabbit Hole Boxergrail Straight Rye Whiskey
+      Revelton Private Whiskey Barrel Selection, Rossville Union Barrel Proof 117
+      Rossville Union Bottled in Bond 6 Year Old, Sagamore Calvados Finish
+      Sir Winston Apple, Sir Winston Peach
+      Slipknot No. 9 Red Cask, Smooth Ambler Founder's Cask Strength
+      Son of Bourye, Stranahan's Blue Peak
+      Stranahan's Colorado Whiskey, Stranahan's Diamond Peak
+      Stranahan's Diamond Peak Caribbean Rum Cask, Stranahan's Sherry Cask
+      Templeton Master Distillers Release, The QuintEssential Single Cask Series Cabernet Cask Finish
+      The QuintEssential Single Cask Series Chardonnay Puncheon, The QuintEssential Single Cask Series Ex Bourbon Cask
+      The QuintEssential Single Cask Series Marquette Cask Finish, The QuintEssential Single Cask Series Moscatel
+      The QuintEssential Single Cask Series New American Oak, The QuintEssential Single Cask Series Peated Amontillado Sherry
+      The QuintEssential Single Cask Series Peated Sauternes, The QuintEssential Single Cask Series Sauternes Cask Finish
+      The QuintEssential Single Cask Series Tawny Port, The QuintEssential Single Cask Series Tokaji
+      The QuintEssential Special Release No. Five, The QuintEssential Special Release Wine Club First Meeting
+      Two Stacks Apricot Brandy Cask Finish, Wemyss Malts Caribbean Crème Invergordon 1988 26 Year Old
+      WhistlePig Beyond Bonded Wheat Whiskey, WhistlePig Homestock
+      Wilderness Trail Settlers Select, Woodford Reserve Straight Wheat
+      Wyatt Earp Barrel Proof
     `,
   ],
 ];

@@ -29,6 +29,7 @@ Caol Ila Distillers Edition | Caol Ila Distillers Edition 2018
 Caol Ila Stitchell Reserve | Coal Ila Stitchell Reserve Unpeated Style
 Caorunn | Caorunn Small Batch Scott Gin
 Capel Pisco Reservado | Capel Pisco Reservado in Moai Bottle | Capel Pisco Reservado Transparente
+Captain Morgan Dark Rum | Captain Morgan Black Label
 Captain Morgan Original Spiced | Captain Morgan Gold
 Caravedo Acholado | La Caravedo Acholado
 Caravedo Puro Torontel | La Caravedo Torontel
@@ -163,6 +164,7 @@ Crop Meyer Lemon Vodka | Crop Meyer Lemon Organic Vodka
 Crown Royal 18 Year Old Extra Rare | Crown Royal 18 Year Old
 Crown Royal Noble Collection Winter Wheat | Crown Royal Nobel Winter Wheat
 Crown Royal Reserve 12 Year Old | Crown Royal Reserve | Crown Royal Special Reserve | Seagram's Crown Royal Reserve
+Crown Royal XR | Crown Royal XR Blue
 Cruzan 151 | Cruzan Aged Rum
 Cruzan Banana Rum | Cruzan Banana VI Rum
 Cruzan Coconut Rum | Cruzan Coconut VI Rum

@@ -125,9 +125,10 @@ Havana Club Añejo Blanco | Havana Club Blanco
 Havana Club Añejo Clásico | Havana Club Clásico
 Havana Club Pacto Navio
 Havana Club Union
-Heaven Hill Grain to Glass Rye Whiskey | Heaven Hill G to G Rye
-Heaven Hill Grain to Glass Straight Bourbon | Heaven Hill G to G Bourbon | Heaven Hill Grain to Glass Bourbon Series
-Heaven Hill Grain to Glass Wheated Bourbon | Heaven Hill G to G White | Heaven Hill Grain to Glass White
+Heaven Hill Grain to Glass Specialty Barrel Bourbon | Heaven Hill G to G Bourbon | Heaven Hill Grain to Glass Bourbon Series
+Heaven Hill Grain to Glass Specialty Barrel Rye | Heaven Hill G to G Rye
+Heaven Hill Grain to Glass Specialty Barrel Wheated Bourbon | Heaven Hill G to G White
+Heaven Hill Grain to Glass Wheated Bourbon | Heaven Hill Grain to Glass White
 Heaven's Door 10 Year Old Decade Series No. 02 | Heaven's Door Decade Series No. 2 10 Year Old
 Heaven's Door Bootleg VI 12 Year Old | Heaven's Door The Bootleg Series Vol. VI
 Heaven's Door Bootleg Vol. V 18 Year Old | Heaven's Door Bootleg VOL.V18 Y

@@ -1,7 +1,7 @@
 export const NAMES_J_TO_L = `
 J. Rieger & Co. Kansas City Whiskey | Kansas City Whiskey
+Jack Daniel's American Single Malt | Jack Daniel's Malt Sherry
 Jack Daniel's Legacy Edition 1905 | Jack Daniel's Legacy
-Jack Daniel's Malt Sherry | Jack Daniel's American Single Malt
 Jack Daniel's Old No. 7 | Jack Daniel's McLaren '23 Edition | Jack Daniel's McLaren Edition 3 | Jack Daniel's McLaren Special Edition | Jack Daniel's Old 7 Black SQR
 Jack Daniel's Single Barrel Barrel Proof Coy Hill House 8 | Jack Daniel's Single Barrel Coy Hill Barrelhouse 8
 Jack Daniel's Single Barrel Coy Hill | Jack Daniel's Single Barrel Barrel Proof Coy Hill
@@ -25,6 +25,7 @@ Jefferson's Ocean Cask Strength | Jefferson's Ocean Aged Cask
 Jefferson's Reserve Cask Strength Bourbon | Jefferson's Reserve Bourbon Cask
 Jefferson's Reserve Pritchard Hill Cask | Jefferson's Reserve Pritchard Hill Cabernet Cask Barrel
 Jefferson's Reserve Twin Oak Custom Barrel | Jefferson's Reserve Twin Oak
+Jefferson's Rye Cognac Cask Finish | Jefferson's Rye Cognac
 Jefferson's Very Small Batch | Jefferson's Bourbon | Jefferson's VSB
 Jewel of Russia Classic Vodka | Jewel of Russia Classic
 Jim Beam Red Stag Black Cherry | Red Stag | Jim Beam Red Stag | Red Stag by Jim Beam | Red Stag by Jim Beam Black Cherry Whisky

@@ -33,6 +33,7 @@ Pendleton 1910 10 Year Old Bourbon | Pendleton 1910 Bourbon
 Pendleton 1910 12 Year Old Rye | Pendleton 1910 | Hood River 12 Year Old Canadian Rye 1910
 Penelope Architects of Golf No. 2 Hole 4 6 | Penelope Architects of Golf 2
 Penelope Project X Cognac Cask Barrel | Penelope Project X Cognac Cask
+Penelope Project X Maple Brûlée Rye | Penelope Proof X Maple Brûlée Rye
 Pennsylvania Dutch Chocolate Cream | Pennsylvania Dutch Chocolate
 Pennsylvania Dutch Peanut Butter Cream | Pennsylvania Dutch Peanut Butter
 Pennsylvania Dutch Peppermint Bark | Pennsylvania Dutch Pepmint Bark
@@ -80,6 +81,7 @@ Prairie Organic Gin | Prairie Gin
 Prairie Organic Vodka | Prairie Vodka
 Praline Pecan Liqueur | Praline Liqueur
 Presidente Brandy | Pedro Domecq Presidente | Presidente Grape Brandy Pedro Domecq | Presidente Solera
+Prunier Liqueur à l'Orange
 Pueblo Viejo Blanco 104 Tequila | Pueblo Veijo Blanco
 Puerto Vallarta Gold Tequila | Puerto Vallarta
 Puncher's Chance Bourbon | Puncher's Chance Bruce Buffer
@@ -140,6 +142,7 @@ Rock n Roll Tequila Platinum | Rock n Roll Platinum Guitar | Rock n Roll Tequila
 Rod and Rifle Bourbon | Rod and Rifle Whiskey
 Roger Clynes Mexican Moonshine Silver Tequila | Roger Clyne Mex Moonshine Silver
 Roger Groult Venerable | Calvados du Pays d'Auge Vénérable
+Rogue Pinot Spruce Gin | Rogue Pink Spruce Gin
 Roknar Minnesota Rye Whiskey Sauternes Cask
 Roknar Rye Whiskey | Roknar Minnesota Rye Whiskey
 Roku Gin Minori | Roku Gin Minori Select

@@ -76,4 +76,5 @@ export const SCOTCH_BLENDS: BrandGroup[] = [
     `,
     madeBy: { "The Scotch Malt Whisky Society": "SMWS" },
   },
+  { country: "GB", kind: { type: "whisky" }, others: "Gordon Daniels" },
 ];
