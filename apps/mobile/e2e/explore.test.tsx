@@ -1,8 +1,14 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 import { openApp, tap, type } from "@/__tests__/support/app";
 import { createPhone } from "@/__tests__/support/phone";
 import { setUpServer } from "@/__tests__/support/server";
 import { RowList } from "@/components/RowList";
+import { baseApi } from "@/lib/api/base";
 import { selectCellarItems } from "@/store/cellar/selectors";
 
 const server = setUpServer();
@@ -116,16 +122,33 @@ test("a server that cannot be reached is named, with a way to try again", async 
   expect(await screen.findByText("Try again")).toBeOnTheScreen();
 });
 
-test("reaching the end of the list reads the next page", async () => {
-  for (let number = 1; number <= 25; number++)
-    await server.fixture("addSpirit", { name: `Batch ${number}` });
-  await openApp(server, { member: await server.addMember() });
+describe("reaching the end of the list", () => {
+  let store, firstRow;
+  beforeEach(async () => {
+    for (let number = 1; number <= 25; number++)
+      await server.fixture("addSpirit", { name: `Batch ${number}` });
+    ({ store } = await openApp(server, { member: await server.addMember() }));
+    firstRow = await screen.findByText("Batch 1");
+  });
 
-  await fireEventAsync(await screen.findByText("Batch 1"), "endReached");
+  test("reads the next page", async () => {
+    await fireEventAsync(firstRow, "endReached");
 
-  await waitFor(() =>
-    expect(screen.UNSAFE_getByType(RowList).props.data).toHaveLength(25),
-  );
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(RowList).props.data).toHaveLength(25),
+    );
+  });
+
+  test("reads nothing while another screen is in front", async () => {
+    await tap("Nearby");
+
+    await fireEventAsync(firstRow, "endReached");
+
+    await act(() =>
+      Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk())),
+    );
+    expect(screen.UNSAFE_getAllByType(RowList)[0].props.data).toHaveLength(20);
+  });
 });
 
 test("offline, search says so and finds the bottles on the phone", async () => {

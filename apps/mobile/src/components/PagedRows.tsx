@@ -1,5 +1,6 @@
 import type { List } from "@copita/validators/page";
 import type { FlashListRef } from "@shopify/flash-list";
+import { useNavigation } from "expo-router";
 import {
   type ComponentProps,
   type ReactElement,
@@ -52,6 +53,7 @@ export function PagedRows<Row extends Identified>({
   const data = query.error ? query.currentData : query.data;
   const rows = useMemo(() => rowsOf(data?.pages ?? []), [data]);
 
+  const navigation = useNavigation();
   const list = useRef<FlashListRef<Row>>(null);
   const request = JSON.stringify(query.originalArgs);
   useEffect(() => {
@@ -59,6 +61,8 @@ export function PagedRows<Row extends Identified>({
   }, [request]);
 
   function readOn(): void {
+    // A list behind another screen may measure no height, and so always seem to be at its end.
+    if (!navigation.isFocused()) return;
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
 
