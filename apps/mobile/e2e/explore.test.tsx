@@ -4,7 +4,7 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { openApp, tap, type } from "@/__tests__/support/app";
+import { doubleTap, openApp, tap, type } from "@/__tests__/support/app";
 import { createPhone } from "@/__tests__/support/phone";
 import { setUpServer } from "@/__tests__/support/server";
 import { RowList } from "@/components/RowList";
@@ -59,6 +59,15 @@ test("the list follows what is typed", async () => {
   await type("Search spirits", "anejo");
 
   await expectListed(["Test Añejo"]);
+});
+
+test("a double tap on a spirit opens its page once", async () => {
+  await openExplore();
+
+  await doubleTap(/Glen Test/);
+  await tap("Back");
+
+  expect(screen.getByRole("heading", { name: "Explore" })).toBeOnTheScreen();
 });
 
 test("a search that finds nothing offers to suggest the spirit", async () => {

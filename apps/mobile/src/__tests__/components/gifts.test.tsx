@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { selectCellarItems } from "@/store/cellar/selectors";
-import { openApp, tap, type } from "../support/app";
+import { doubleTap, openApp, tap, type } from "../support/app";
 import { createPhone } from "../support/phone";
 import { setUpServer } from "../support/server";
 
@@ -78,6 +78,17 @@ test("the tap on a notification that starts the app opens the inbox", async () =
   await openApp(server, { member: recipient, phone });
 
   expect(await screen.findByText(/From Isla/)).toBeOnTheScreen();
+});
+
+test("a double tap on a recipient goes on by one step", async () => {
+  await server.addMember({ displayName: "Noor" });
+  await openApp(server, { member: await server.addMember(), path: "/gift" });
+  await type("Search members", "noor");
+
+  await doubleTap(/Noor/);
+  await tap("Back");
+
+  expect(screen.getByLabelText("Search members")).toBeOnTheScreen();
 });
 
 test("cancelling a sent gift frees its bottle", async () => {

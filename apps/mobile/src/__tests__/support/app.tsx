@@ -45,6 +45,13 @@ export async function tap(name: string | RegExp, role = "button") {
   );
 }
 
+/** The second tap lands while the first one's screen is still sliding in. */
+export async function doubleTap(name: string | RegExp) {
+  const button = await screen.findByRole("button", { name });
+  await fireEventAsync.press(button);
+  await fireEventAsync.press(button);
+}
+
 export async function type(label: string, text: string) {
   const [input] = (await screen.findAllByLabelText(label)).filter(
     (element) => element.type === "TextInput",

@@ -36,7 +36,7 @@ export function BottleDetails({ item }: { item: CellarItem }): ReactElement {
           icon="pencil-outline"
           label="Edit"
           accessibleName="Edit details"
-          onPress={() => router.push(`/edit-bottle/${item.id}`)}
+          onPress={() => router.navigate(`/edit-bottle/${item.id}`)}
         />
       }
     >

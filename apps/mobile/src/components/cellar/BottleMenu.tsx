@@ -28,14 +28,14 @@ export function BottleMenu({
       <MenuRow
         icon="text-box-outline"
         label="Tasting notes and reviews"
-        onPress={() => router.push(`/spirit/${spiritId}`)}
+        onPress={() => router.navigate(`/spirit/${spiritId}`)}
       />
       {canBeGiven && (
         <MenuRow
           icon="gift-outline"
           label="Give as gift"
           onPress={() =>
-            router.push(`/gift?spiritId=${spiritId}&cellarItemId=${id}`)
+            router.navigate(`/gift?spiritId=${spiritId}&cellarItemId=${id}`)
           }
         />
       )}

@@ -34,7 +34,7 @@ export const BottleRow = memo(function BottleRow({
         picture={<BottleTile spirit={item.spirit} level={drawnLevel(item)} />}
         title={item.spirit.name}
         action={<MainAction item={item} onAction={onAction} />}
-        onPress={() => router.push(`/bottle/${item.id}`)}
+        onPress={() => router.navigate(`/bottle/${item.id}`)}
       >
         <Caption>{describeLevel(item, unit)}</Caption>
         {item.shelf ? <Caption numberOfLines={1}>{item.shelf}</Caption> : null}

@@ -37,7 +37,7 @@ function BottlePage({ item }: { item: CellarItem }): ReactElement {
               isCompact
               kind="plain"
               label="See gift"
-              onPress={() => router.push("/gift-inbox?box=sent")}
+              onPress={() => router.navigate("/gift-inbox?box=sent")}
             />
           }
         />

@@ -27,7 +27,7 @@ export function OwnershipBanner({
   if (!message || !nearest) return null;
 
   return (
-    <Tappable onPress={() => router.push(`/bottle/${nearest.id}`)}>
+    <Tappable onPress={() => router.navigate(`/bottle/${nearest.id}`)}>
       <Banner
         icon={nearest.list === "wishlist" ? "heart" : "check-circle-outline"}
         message={message}

@@ -32,7 +32,7 @@ export const CocktailRow = memo(function CocktailRow({
           <DrawnGlass cocktail={cocktail} height={66} />
         </View>
       }
-      onPress={() => router.push(`/cocktail/${cocktail.id}`)}
+      onPress={() => router.navigate(`/cocktail/${cocktail.id}`)}
     >
       <Caption numberOfLines={2}>
         {capitalise(needed.map(({ name }) => name).join(", "))}

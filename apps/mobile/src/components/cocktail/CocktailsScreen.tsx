@@ -39,7 +39,7 @@ export function CocktailsScreen(): ReactElement {
           isCompact
           icon="fridge-outline"
           label="Pantry"
-          onPress={() => router.push("/pantry")}
+          onPress={() => router.navigate("/pantry")}
         />
       }
     >

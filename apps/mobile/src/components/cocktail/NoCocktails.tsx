@@ -49,7 +49,10 @@ export function NoCocktails({
       }
       message="The bottles in your cellar count already. Tick the lemons, syrups and mixers that you keep."
     >
-      <Button label="Fill your pantry" onPress={() => router.push("/pantry")} />
+      <Button
+        label="Fill your pantry"
+        onPress={() => router.navigate("/pantry")}
+      />
     </MessageView>
   );
 }

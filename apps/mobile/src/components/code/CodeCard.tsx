@@ -50,7 +50,7 @@ function SameShowButton({ id, ...params }: TradeShow): ReactElement {
       kind="plain"
       isCompact
       label="New code for this show"
-      onPress={() => router.push({ pathname: "/new-code", params })}
+      onPress={() => router.navigate({ pathname: "/new-code", params })}
     />
   );
 }

@@ -18,7 +18,7 @@ export function CodeManager(): ReactElement {
           <Button
             icon="plus"
             label="New code"
-            onPress={() => router.push("/new-code")}
+            onPress={() => router.navigate("/new-code")}
           />
         </View>
       }

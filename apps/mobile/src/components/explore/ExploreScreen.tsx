@@ -40,7 +40,7 @@ export function ExploreScreen(): ReactElement {
             isCompact
             icon="map-marker-outline"
             label="Nearby"
-            onPress={() => router.push("/nearby")}
+            onPress={() => router.navigate("/nearby")}
           />
         </>
       }
@@ -80,7 +80,7 @@ export function ExploreScreen(): ReactElement {
               kind="outlined"
               label="Suggest new spirit"
               onPress={() =>
-                router.push({ pathname: "/suggest", params: { name } })
+                router.navigate({ pathname: "/suggest", params: { name } })
               }
             />
           </>
@@ -103,7 +103,7 @@ function TasteReminder(): ReactElement | null {
           kind="plain"
           isCompact
           label="Set your taste"
-          onPress={() => router.push("/taste")}
+          onPress={() => router.navigate("/taste")}
         />
       }
     />

@@ -59,7 +59,7 @@ function Gifts({ box }: { box: GiftBox }): ReactElement {
             <Button
               kind="outlined"
               label="Give a gift"
-              onPress={() => router.push("/gift")}
+              onPress={() => router.navigate("/gift")}
             />
           </MessageView>
         }

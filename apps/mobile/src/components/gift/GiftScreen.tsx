@@ -12,6 +12,7 @@ type Draft = { toUserId?: string; spiritId?: string; cellarItemId?: string };
 /** Asks for the first thing that the gift still lacks. Each answer opens it again, so Back undoes one step. */
 export function GiftScreen(): ReactElement {
   const { toUserId, ...bottle } = useLocalSearchParams<Draft>();
+  const goOnWith = useNextStep();
 
   return (
     <Screen title="Give a gift">
@@ -33,6 +34,7 @@ function StepsForRecipient({
 }: Draft & { toUserId: string }): ReactElement {
   const query = useRecipientQuery(toUserId);
   const wholeFlow = useNavigation().getParent();
+  const goOnWith = useNextStep();
 
   return (
     <Loaded query={query}>
@@ -57,6 +59,11 @@ function StepsForRecipient({
   );
 }
 
-function goOnWith(params: Draft): void {
-  router.push({ pathname: "/gift", params });
+/** Each step is this same route, so it has to be pushed, and a double tap must not push it twice. */
+function useNextStep(): (params: Draft) => void {
+  const navigation = useNavigation();
+
+  return (params) => {
+    if (navigation.isFocused()) router.push({ pathname: "/gift", params });
+  };
 }

@@ -60,7 +60,7 @@ export function MemberButton({
 }
 
 function openCard({ id }: MemberName): void {
-  router.push(`/member/${id}`);
+  router.navigate(`/member/${id}`);
 }
 
 const styles = StyleSheet.create({

@@ -65,12 +65,12 @@ function GiftMenu(): ReactElement {
           icon="inbox-outline"
           label="Gift inbox"
           aside={<CountBadge count={count} />}
-          onPress={() => router.push("/gift-inbox")}
+          onPress={() => router.navigate("/gift-inbox")}
         />
         <MenuRow
           icon="gift-outline"
           label="Give a gift"
-          onPress={() => router.push("/gift")}
+          onPress={() => router.navigate("/gift")}
         />
       </CardFrame>
     </View>

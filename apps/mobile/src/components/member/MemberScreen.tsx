@@ -74,7 +74,7 @@ function Introduction({ member }: { member: MemberCard }): ReactElement {
             kind="outlined"
             icon="gift-outline"
             label="Give a gift"
-            onPress={() => router.push(`/gift?toUserId=${member.id}`)}
+            onPress={() => router.navigate(`/gift?toUserId=${member.id}`)}
           />
           <MemberSafetyButtons member={member} />
         </>

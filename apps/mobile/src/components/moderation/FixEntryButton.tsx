@@ -17,7 +17,7 @@ export function FixEntryButton({
       kind="outlined"
       icon="shield-edit-outline"
       label="Fix or merge this entry"
-      onPress={() => router.push(`/edit-spirit/${spirit.id}`)}
+      onPress={() => router.navigate(`/edit-spirit/${spirit.id}`)}
     />
   );
 }

@@ -41,7 +41,9 @@ function Desks(): ReactElement {
       {desk === "reports" && <ReportQueue />}
       {desk === "suggestions" && <SuggestionQueue />}
       {desk === "catalog" && (
-        <SpiritSearch onPick={({ id }) => router.push(`/edit-spirit/${id}`)} />
+        <SpiritSearch
+          onPick={({ id }) => router.navigate(`/edit-spirit/${id}`)}
+        />
       )}
       {desk === "codes" && <CodeManager />}
     </>

@@ -18,9 +18,10 @@ export function ReportRulings({
 }): ReactElement {
   const attempt = useAttempt();
   const showNotice = useNotice();
-  const [ruleOnReview] = useRuleOnReviewMutation();
-  const [ruleOnMember] = useRuleOnMemberMutation();
+  const [ruleOnReview, reviewRuling] = useRuleOnReviewMutation();
+  const [ruleOnMember, memberRuling] = useRuleOnMemberMutation();
   const [isAskingToSuspend, setIsAskingToSuspend] = useState(false);
+  const isBusy = reviewRuling.isLoading || memberRuling.isLoading;
 
   function rule(ruling: MemberRuling): Promise<void> {
     setIsAskingToSuspend(false);
@@ -43,6 +44,7 @@ export function ReportRulings({
         kind="tonal"
         isCompact
         label={review ? "Restore" : "Dismiss"}
+        disabled={isBusy}
         onPress={() => rule("restore")}
       />
       {review && (
@@ -50,6 +52,7 @@ export function ReportRulings({
           kind="outlined"
           isCompact
           label="Remove"
+          disabled={isBusy}
           onPress={() => attempt(removeReview)}
         />
       )}
@@ -58,6 +61,7 @@ export function ReportRulings({
           kind="danger"
           isCompact
           label="Suspend"
+          disabled={isBusy}
           onPress={() => setIsAskingToSuspend(true)}
         />
       )}

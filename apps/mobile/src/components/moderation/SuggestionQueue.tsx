@@ -21,7 +21,7 @@ export function SuggestionQueue(): ReactElement {
             <SpiritRow
               spirit={item.spirit}
               aside={<Icon name="chevron-right" />}
-              onPress={() => router.push(`/decide/${item.id}`)}
+              onPress={() => router.navigate(`/decide/${item.id}`)}
             >
               <Text variant="labelMedium" colour="primary">
                 New {item.kind} · {formatDay(item.createdAt)}

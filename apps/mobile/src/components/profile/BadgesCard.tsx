@@ -29,7 +29,7 @@ export function BadgesCard({ user }: { user: User }): ReactElement {
       <Button
         kind="outlined"
         label="See all badges"
-        onPress={() => router.push("/badges")}
+        onPress={() => router.navigate("/badges")}
       />
     </Card>
   );

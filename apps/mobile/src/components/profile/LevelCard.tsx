@@ -21,7 +21,7 @@ export function LevelCard({
   return (
     <Tappable
       accessibilityHint="Shows how you earn LXR"
-      onPress={() => router.push("/lxr")}
+      onPress={() => router.navigate("/lxr")}
     >
       <Card
         title={`Level ${level}`}

@@ -34,7 +34,7 @@ export function ProfileScreen(): ReactElement | null {
           icon="cog-outline"
           label="Settings"
           isTonal
-          onPress={() => router.push("/settings")}
+          onPress={() => router.navigate("/settings")}
         />
       }
     >
@@ -73,29 +73,29 @@ function Menu({ user }: { user: User }): ReactElement {
       <MenuRow
         icon="pencil-outline"
         label="My reviews"
-        onPress={() => router.push("/my-reviews")}
+        onPress={() => router.navigate("/my-reviews")}
       />
       <MenuRow
         icon="tune-variant"
         label="My taste"
         detail={summariseAroma(user.taste) || "Not set yet"}
-        onPress={() => router.push("/taste")}
+        onPress={() => router.navigate("/taste")}
       />
       <MenuRow
         icon="line-scan"
         label="Recent scans"
-        onPress={() => router.push("/recent-scans")}
+        onPress={() => router.navigate("/recent-scans")}
       />
       <MenuRow
         icon="lightbulb-outline"
         label="My suggestions"
-        onPress={() => router.push("/suggestions")}
+        onPress={() => router.navigate("/suggestions")}
       />
       {isModerator && (
         <MenuRow
           icon="shield-check-outline"
           label="Moderation"
-          onPress={() => router.push("/moderation")}
+          onPress={() => router.navigate("/moderation")}
         />
       )}
     </CardFrame>

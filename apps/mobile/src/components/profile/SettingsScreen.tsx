@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactElement | null {
           <MenuRow
             icon="account-cancel-outline"
             label="Blocked members"
-            onPress={() => router.push("/blocked")}
+            onPress={() => router.navigate("/blocked")}
           />
         </CardFrame>
 
@@ -94,7 +94,7 @@ function AboutRows(): ReactElement {
       <MenuRow
         icon="information-outline"
         label="Credits"
-        onPress={() => router.push("/credits")}
+        onPress={() => router.navigate("/credits")}
       />
     </>
   );

@@ -52,7 +52,7 @@ function EditButton({
     <IconButton
       icon="pencil-outline"
       label={`Edit your review of ${spirit.name}`}
-      onPress={() => router.push(`/review/${spirit.id}`)}
+      onPress={() => router.navigate(`/review/${spirit.id}`)}
     />
   );
 }

@@ -22,7 +22,7 @@ export function ReviewByMember({
       content={contentOf(review)}
       action={<ReportReviewButton review={review} />}
       onPressTitle={
-        author ? () => router.push(`/member/${author.id}`) : undefined
+        author ? () => router.navigate(`/member/${author.id}`) : undefined
       }
     />
   );

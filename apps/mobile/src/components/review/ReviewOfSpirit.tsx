@@ -19,7 +19,7 @@ export function ReviewOfSpirit({
     <ReviewEntry
       picture={<BottleTile spirit={spirit} />}
       title={spirit.name}
-      onPressTitle={() => router.push(`/spirit/${spirit.id}`)}
+      onPressTitle={() => router.navigate(`/spirit/${spirit.id}`)}
       {...props}
     />
   );

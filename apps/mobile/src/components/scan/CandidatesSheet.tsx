@@ -12,7 +12,7 @@ import { layout } from "@/styles/layout";
 
 export function CandidatesSheet({ scan }: { scan: Scan }): ReactElement {
   const dispatch = useAppDispatch();
-  const pick = usePickScanned(router.push);
+  const pick = usePickScanned(router.navigate);
 
   return (
     <Sheet title="Which bottle is it?" onClose={() => dispatch(sheetClosed())}>

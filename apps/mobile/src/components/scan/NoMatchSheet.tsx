@@ -20,7 +20,7 @@ export function NoMatchSheet({
 
   function leaveFor(screen: Href): void {
     dispatch(sheetClosed());
-    router.push(screen);
+    router.navigate(screen);
   }
 
   return (

@@ -23,7 +23,7 @@ export function ScanScreen(): ReactElement {
 
   return (
     <TabScreen title="Scan">
-      <SpiritSearch onPick={({ id }) => router.push(`/spirit/${id}`)} />
+      <SpiritSearch onPick={({ id }) => router.navigate(`/spirit/${id}`)} />
     </TabScreen>
   );
 }

@@ -19,7 +19,10 @@ export function SearchByNameScreen(): ReactElement {
           <Button
             label="Suggest new spirit"
             onPress={() =>
-              router.push({ pathname: "/suggest", params: { name, scanId } })
+              router.navigate({
+                pathname: "/suggest",
+                params: { name, scanId },
+              })
             }
           />
         )}

@@ -33,7 +33,7 @@ export function AromasCard({
         <Button
           kind="tonal"
           label="Set your taste"
-          onPress={() => router.push("/taste")}
+          onPress={() => router.navigate("/taste")}
         />
       )}
     </Card>

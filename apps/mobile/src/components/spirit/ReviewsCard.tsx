@@ -33,7 +33,7 @@ export function ReviewsCard({ page }: { page: SpiritPage }): ReactElement {
           <Button
             kind="tonal"
             label="Write a review"
-            onPress={() => router.push(`/review/${page.id}`)}
+            onPress={() => router.navigate(`/review/${page.id}`)}
           />
         )}
       </View>
@@ -47,7 +47,7 @@ export function ReviewsCard({ page }: { page: SpiritPage }): ReactElement {
           <Button
             kind="outlined"
             label="See all reviews"
-            onPress={() => router.push(`/spirit/${page.id}/reviews`)}
+            onPress={() => router.navigate(`/spirit/${page.id}/reviews`)}
           />
         </View>
       )}

@@ -24,13 +24,13 @@ export function SpiritActions({
           <RoundAction
             icon="pencil-outline"
             label="Review"
-            onPress={() => router.push(`/review/${spirit.id}`)}
+            onPress={() => router.navigate(`/review/${spirit.id}`)}
           />
           <RoundAction
             icon="gift-outline"
             label="Gift"
             accessibleName="Give as gift"
-            onPress={() => router.push(`/gift?spiritId=${spirit.id}`)}
+            onPress={() => router.navigate(`/gift?spiritId=${spirit.id}`)}
           />
         </>
       )}
@@ -38,7 +38,7 @@ export function SpiritActions({
         icon="glass-cocktail"
         label="Cocktails"
         accessibleName="See cocktails"
-        onPress={() => router.push(`/spirit/${spirit.id}/cocktails`)}
+        onPress={() => router.navigate(`/spirit/${spirit.id}/cocktails`)}
       />
     </View>
   );

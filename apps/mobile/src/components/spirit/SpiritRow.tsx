@@ -51,7 +51,7 @@ function OwnScore({ spirit }: { spirit: SpiritSummary }): ReactElement {
 }
 
 function openPage({ id }: SpiritSummary): void {
-  router.push(`/spirit/${id}`);
+  router.navigate(`/spirit/${id}`);
 }
 
 /** "Whisky · Islay · 43%", without what we do not know. */

@@ -37,7 +37,7 @@ export function FileSettings({
         icon="view-column-outline"
         label="Columns"
         detail={describeColumns(columns)}
-        onPress={() => router.push("/import/columns")}
+        onPress={() => router.navigate("/import/columns")}
       />
       {confirmation.ownedCount > 0 && (
         <SwitchRow

@@ -35,7 +35,7 @@ export function ImportScreen(): ReactElement {
       const file = await files.choose(SPREADSHEET_TYPES);
       if (!file) return;
       await open(file);
-      router.push("/import/preview");
+      router.navigate("/import/preview");
     } catch (error) {
       setProblem(toFailure(error).message);
     }

@@ -22,7 +22,7 @@ export function RowChoiceSheet({
 }: RowChoiceSheetProps): ReactElement {
   function search(): void {
     onClose();
-    router.push(`/import/search?row=${row.rowNumber}`);
+    router.navigate(`/import/search?row=${row.rowNumber}`);
   }
 
   return (

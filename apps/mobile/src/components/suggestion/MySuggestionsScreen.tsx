@@ -41,7 +41,7 @@ export function MySuggestionsScreen(): ReactElement {
               >
                 <Button
                   label="Suggest new spirit"
-                  onPress={() => router.push("/suggest")}
+                  onPress={() => router.navigate("/suggest")}
                 />
               </MessageView>
             }

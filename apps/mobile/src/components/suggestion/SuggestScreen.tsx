@@ -37,7 +37,7 @@ export function SuggestScreen(): ReactElement {
   }>();
   const dispatch = useAppDispatch();
   const showNotice = useNotice();
-  const pickScanned = usePickScanned(router.push);
+  const pickScanned = usePickScanned(router.navigate);
   const [suggestSpirit] = useSuggestSpiritMutation();
   const [id] = useState(randomUUID);
   const latestScan = useAppSelector(selectLatestScan);
@@ -64,7 +64,7 @@ export function SuggestScreen(): ReactElement {
 
   function openTwin(spiritId: string): void {
     if (scan) pickScanned(spiritId);
-    else router.push(`/spirit/${spiritId}`);
+    else router.navigate(`/spirit/${spiritId}`);
   }
 
   return (

@@ -16,7 +16,7 @@ export function SyncBanner(): ReactElement | null {
   if (kind === "synced" || !isSlow) return null;
 
   return (
-    <Tappable onPress={() => router.push("/sync")}>
+    <Tappable onPress={() => router.navigate("/sync")}>
       <Banner
         isProblem={isProblem}
         icon={isProblem ? "sync-alert" : "cloud-upload-outline"}

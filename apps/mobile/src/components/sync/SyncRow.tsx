@@ -11,7 +11,7 @@ export function SyncRow(): ReactElement {
       icon={kind === "problem" ? "sync-alert" : "sync"}
       label="Sync"
       detail={summary}
-      onPress={() => router.push("/sync")}
+      onPress={() => router.navigate("/sync")}
     />
   );
 }

@@ -58,7 +58,7 @@ export function useScanner(): Scanner {
     dispatch(scanAnswered(scan));
     const [best] = scan.candidates;
     if (!best || selectScanInSheet(store.getState())) return;
-    router.push({
+    router.navigate({
       pathname: "/spirit/[id]",
       params: {
         id: best.spirit.id,
