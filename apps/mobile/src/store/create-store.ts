@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configureStore, type Store } from "@reduxjs/toolkit";
 import { baseApi } from "@/lib/api/base";
 import { createServerCaller } from "@/lib/api/client";
+import { createNewestReader } from "@/lib/api/read-order";
 import type { DeviceServices } from "@/lib/device/services";
 import { selectIsOnline } from "./network";
 import { selectCanSend } from "./offline-queue/can-send";
@@ -37,7 +38,13 @@ export function createStore(
     dispatch: (action) => store.dispatch(action),
   });
   const storage = createPhoneStorage(keyValues);
-  const tools: ThunkTools = { device, callServer, sendWaiting, storage };
+  const tools: ThunkTools = {
+    device,
+    callServer,
+    readNewest: createNewestReader(callServer),
+    sendWaiting,
+    storage,
+  };
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

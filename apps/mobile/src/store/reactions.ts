@@ -1,6 +1,8 @@
 import { createListenerMiddleware, type Middleware } from "@reduxjs/toolkit";
 import { baseApi } from "@/lib/api/base";
+import { spiritPageApi } from "@/lib/api/spirit-page";
 import type { DeviceServices } from "@/lib/device/services";
+import { refreshOwnReviews } from "@/store/reviews/thunks";
 import { refreshUser } from "./account/thunks";
 import { isCellarChange } from "./cellar/changes";
 import { refreshCellar } from "./cellar/thunks";
@@ -63,6 +65,18 @@ export function createReactions({ connectivity }: DeviceServices): Middleware {
       selectIsOnline(state) && !selectIsOnline(before),
     effect: (_, { dispatch }) => {
       dispatch(baseApi.internalActions.onOnline());
+    },
+  });
+
+  // A page with another id than was asked for tells of a merge, which moved bottles and reviews too.
+  startListening({
+    matcher: spiritPageApi.endpoints.spiritPage.matchFulfilled,
+    effect: async ({ payload: page, meta }, { dispatch }) => {
+      if (page.id === meta.arg.originalArgs) return;
+      await Promise.allSettled([
+        dispatch(refreshCellar()),
+        dispatch(refreshOwnReviews()),
+      ]);
     },
   });
 

@@ -4,6 +4,7 @@ import type {
   UnknownAction,
 } from "@reduxjs/toolkit";
 import type { CallServer } from "@/lib/api/client";
+import type { ReadNewest } from "@/lib/api/read-order";
 import type { DeviceServices } from "@/lib/device/services";
 import type { SendWaiting } from "./offline-queue/sender";
 import type { RootState } from "./root-reducer";
@@ -12,6 +13,7 @@ import type { PhoneStorage } from "./storage/phone-storage";
 export interface ThunkTools {
   device: DeviceServices;
   callServer: CallServer;
+  readNewest: ReadNewest;
   sendWaiting: SendWaiting;
   storage: PhoneStorage;
 }

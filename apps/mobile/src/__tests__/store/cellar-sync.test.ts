@@ -68,6 +68,19 @@ test("a pour whose reply is lost shows throughout and counts once", async () => 
   expect(await onServer()).toMatchObject({ pours: [{ ml: 40 }] });
 });
 
+test("a read that a later one overtook does not bring back a bottle that has gone", async () => {
+  network.fates = [
+    async () => {
+      await member.call("DELETE", `/cellar/${bottle.id}`);
+      await store.dispatch(refreshCellar());
+    },
+  ];
+
+  await store.dispatch(refreshCellar());
+
+  expect(shown()).toBeUndefined();
+});
+
 test("a read that was answered before a pour does not take the pour back", async () => {
   const levels = watchLevels();
   network.fates = [

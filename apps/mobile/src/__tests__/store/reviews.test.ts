@@ -1,3 +1,4 @@
+import { waitFor } from "@testing-library/react-native";
 import { spiritPageApi } from "@/lib/api/spirit-page";
 import { sendQueuedWrites } from "@/store/offline-queue/thunks";
 import { BLANK_CONTENT } from "@/store/reviews/content";
@@ -102,4 +103,21 @@ test("the page viewed longest ago makes room for a new one", async () => {
   const keptIds = selectViewedSpirits(store.getState()).map(({ id }) => id);
   expect(keptIds).toHaveLength(MOST_PAGES_KEPT);
   expect(keptIds).not.toContain(spirit.id);
+});
+
+test("a review follows its spirit when the page shows that it was merged", async () => {
+  const { spiritId } = await server.fixture("addReview", { userId: member.id });
+  await store.dispatch(refreshOwnReviews());
+  const moderator = await server.addMember({ role: "moderator" });
+  await moderator.call("POST", `/moderation/spirits/${spiritId}/merge`, {
+    survivorId: spirit.id,
+  });
+
+  await store.dispatch(spiritPageApi.endpoints.spiritPage.initiate(spiritId));
+
+  await waitFor(() =>
+    expect(selectMyReviews(store.getState())).toMatchObject([
+      { spirit: { id: spirit.id } },
+    ]),
+  );
 });

@@ -3,8 +3,9 @@ import type { AppThunk } from "@/store/types";
 import { userLoaded } from "./slice";
 
 export function refreshUser(): AppThunk {
-  return async (dispatch, _, { callServer }) => {
-    dispatch(userLoaded(await callServer<User>({ url: "/me" })));
+  return async (dispatch, _, { readNewest }) => {
+    const user = await readNewest<User>("/me");
+    if (user) dispatch(userLoaded(user));
   };
 }
 

@@ -38,15 +38,15 @@ export function loadBetweenWrites<Reply>(
   url: string,
   loaded: (reply: Reply) => UnknownAction,
 ): AppThunk {
-  return async (dispatch, getState, { callServer, sendWaiting }) => {
+  return async (dispatch, getState, { readNewest, sendWaiting }) => {
     await sendWaiting();
     const waiting = selectWaitingWrites(getState());
     if (waiting.length > 0)
       throw selectIsOnline(getState()) ? STILL_SYNCING : OFFLINE;
 
-    const reply = await callServer<Reply>({ url });
+    const reply = await readNewest<Reply>(url);
     if (selectWaitingWrites(getState()) !== waiting)
       return dispatch(loadBetweenWrites(url, loaded));
-    dispatch(loaded(reply));
+    if (reply) dispatch(loaded(reply));
   };
 }
