@@ -160,23 +160,36 @@ describe("reaching the end of the list", () => {
   });
 });
 
-test("offline, search says so and finds the bottles on the phone", async () => {
-  const member = await server.addMember();
-  for (const fields of [WHISKY, TEQUILA]) {
-    const spirit = await server.fixture("addSpirit", fields);
-    await server.fixture("addCellarItem", {
-      userId: member.id,
-      spiritId: spirit.id,
-    });
-  }
-  const app = await openApp(server, { member });
-  await waitFor(() =>
-    expect(selectCellarItems(app.store.getState())).toHaveLength(2),
-  );
+describe("offline", () => {
+  beforeEach(async () => {
+    const member = await server.addMember();
+    for (const fields of [WHISKY, TEQUILA]) {
+      const spirit = await server.fixture("addSpirit", fields);
+      await server.fixture("addCellarItem", {
+        userId: member.id,
+        spiritId: spirit.id,
+      });
+    }
+    const app = await openApp(server, { member });
+    await waitFor(() =>
+      expect(selectCellarItems(app.store.getState())).toHaveLength(2),
+    );
+    await app.setOnline(false);
+  });
 
-  await app.setOnline(false);
-  await type("Search spirits", "anejo");
+  test("Explore says so", () => {
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  });
 
-  await expectListed(["Test Añejo"]);
-  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  test("search finds the bottles on the phone", async () => {
+    await type("Search spirits", "anejo");
+
+    await expectListed(["Test Añejo"]);
+  });
+
+  test("a category chip narrows the bottles on the phone", async () => {
+    await tap("Whisky", "radio");
+
+    await expectListed(["Glen Test"]);
+  });
 });

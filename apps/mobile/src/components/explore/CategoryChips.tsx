@@ -12,7 +12,7 @@ const ALL: Choice = { value: "", label: "All" };
 const ROOM_BEFORE_CHOSEN = 120;
 
 interface CategoryChipsProps {
-  /** The chips work without their counts while these load. */
+  /** Without these, the chips work and show no counts. */
   categories: Category[] | undefined;
   chosen: string;
   onChoose: (type: string) => void;

@@ -34,7 +34,7 @@ export function ExploreScreen(): ReactElement {
       title="Explore"
       actions={
         <>
-          {isOnline && <SortButton sort={sort} onChoose={setSort} />}
+          <SortButton sort={sort} onChoose={setSort} />
           <Button
             kind="outlined"
             isCompact
@@ -50,18 +50,14 @@ export function ExploreScreen(): ReactElement {
           label="Search spirits"
           text={text}
           onChangeText={setText}
-          trailing={
-            isOnline && <FiltersButton applied={choices} onApply={setChoices} />
-          }
+          trailing={<FiltersButton applied={choices} onApply={setChoices} />}
         />
       </View>
-      {isOnline && (
-        <CategoryChips
-          categories={categories.data?.items}
-          chosen={choices.type}
-          onChoose={(type) => setChoices({ ...choices, type })}
-        />
-      )}
+      <CategoryChips
+        categories={isOnline ? categories.data?.items : undefined}
+        chosen={choices.type}
+        onChoose={(type) => setChoices({ ...choices, type })}
+      />
       <SpiritResults
         text={text}
         filters={toFilters(choices)}

@@ -2,6 +2,7 @@ import { type GiftBox, giftBoxSchema } from "@copita/validators/gift";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { PagedRows } from "@/components/PagedRows";
 import { Screen } from "@/components/Screen";
 import { Segments } from "@/components/Segments";
@@ -10,7 +11,6 @@ import { useWaitingGiftCount } from "@/hooks/gifts/use-waiting-gift-count";
 import { useGiftsInfiniteQuery } from "@/lib/api/gifts";
 import { SentGift, WaitingGift } from "./GiftCards";
 import { NotificationOffer } from "./NotificationOffer";
-import { OfflineStrip } from "./OfflineStrip";
 
 const WHEN_EMPTY: Record<GiftBox, { title: string; message: string }> = {
   waiting: {
@@ -48,7 +48,7 @@ function Gifts({ box }: { box: GiftBox }): ReactElement {
 
   return (
     <>
-      {query.data && <OfflineStrip />}
+      {query.data && <OfflineBanner />}
       <PagedRows
         query={query}
         ListHeaderComponent={NotificationOffer}

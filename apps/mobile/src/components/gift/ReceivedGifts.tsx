@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { CardFrame } from "@/components/Card";
 import { CountBadge } from "@/components/CountBadge";
 import { MenuRow } from "@/components/MenuRow";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { RowList } from "@/components/RowList";
 import { SpiritRow } from "@/components/spirit/SpiritRow";
 import { Loaded, MessageView } from "@/components/StatusViews";
@@ -18,7 +19,6 @@ import {
 import { formatDay } from "@/lib/days";
 import { layout } from "@/styles/layout";
 import { MemberButton } from "./MemberLine";
-import { OfflineStrip } from "./OfflineStrip";
 
 type Row = GiftsByGiver | Gift;
 
@@ -30,7 +30,7 @@ export function ReceivedGifts(): ReactElement {
 
   return (
     <>
-      {rows && <OfflineStrip />}
+      {rows && <OfflineBanner />}
       <RowList<Row>
         data={rows ?? []}
         getItemType={(row) => ("gifts" in row ? "giver" : "gift")}

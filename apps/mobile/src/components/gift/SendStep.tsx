@@ -9,6 +9,7 @@ import { CardFrame } from "@/components/Card";
 import { DiscardGuard } from "@/components/form/DiscardGuard";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { useTaskForm } from "@/components/form/use-task-form";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { Page } from "@/components/Page";
 import { Loaded } from "@/components/StatusViews";
 import { Caption } from "@/components/Text";
@@ -21,7 +22,6 @@ import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
 import { layout } from "@/styles/layout";
 import { MemberLine } from "./MemberLine";
-import { OfflineStrip } from "./OfflineStrip";
 import { type BottleChoice, PickRow } from "./PickRow";
 
 interface SendStepProps {
@@ -63,7 +63,7 @@ export function SendStep({
     <Loaded query={query}>
       {(pick) => (
         <>
-          <OfflineStrip />
+          <OfflineBanner />
           <Page>
             <CardFrame>
               <MemberLine

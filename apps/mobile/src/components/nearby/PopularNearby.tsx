@@ -7,16 +7,14 @@ import {
 import type { Position } from "@copita/validators/position";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner } from "@/components/Banner";
 import { CardFrame } from "@/components/Card";
 import { Icon } from "@/components/Icon";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { RowList } from "@/components/RowList";
 import { SpiritRow } from "@/components/spirit/SpiritRow";
 import { Loaded, MessageView } from "@/components/StatusViews";
 import { Caption, Heading } from "@/components/Text";
 import { useNearbyQuery } from "@/lib/api/nearby";
-import { useAppSelector } from "@/store/hooks";
-import { selectIsOnline } from "@/store/network";
 import { layout, SPACE } from "@/styles/layout";
 import { CountNearbyRow } from "./CountNearbyRow";
 import { NearbyMap } from "./NearbyMap";
@@ -31,7 +29,6 @@ export function PopularNearby({
   position,
   cityName,
 }: PopularNearbyProps): ReactElement {
-  const isOnline = useAppSelector(selectIsOnline);
   const query = useNearbyQuery(position, { refetchOnMountOrArgChange: true });
 
   return (
@@ -44,9 +41,7 @@ export function PopularNearby({
           onRefresh={() => query.refetch().unwrap()}
           ListHeaderComponent={
             <>
-              {!isOnline && (
-                <Banner icon="cloud-off-outline" message="You're offline" />
-              )}
+              <OfflineBanner />
               <NearbyMap centre={position} markers={markers} />
               <View style={layout.page}>
                 <CardFrame>

@@ -1,25 +1,25 @@
-import type { SpiritFilters, SpiritSort } from "@copita/validators/catalog";
+import type { SpiritFilters } from "@copita/validators/catalog";
 import type { SpiritSummary } from "@copita/validators/spirit";
 import type { ListRenderItem } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useCallback } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { PagedRows } from "@/components/PagedRows";
 import { SpiritRow } from "@/components/spirit/SpiritRow";
 import { MessageView } from "@/components/StatusViews";
 import { useDebounced } from "@/hooks/use-debounced";
 import { useSpiritsInfiniteQuery } from "@/lib/api/catalog";
 import { toFailure } from "@/lib/api/failure";
+import type { SpiritArrangement } from "@/lib/arrange-spirits";
 import { selectTaste } from "@/store/account/slice";
 import { useAppSelector } from "@/store/hooks";
 import { selectIsOnline } from "@/store/network";
 import { StoredSpirits } from "./StoredSpirits";
 
-interface SpiritResultsProps {
+interface SpiritResultsProps extends SpiritArrangement {
   /** What is in the search box now. */
   text: string;
-  filters?: SpiritFilters;
-  sort?: SpiritSort;
   header?: ReactElement;
   /** The next step to offer when nothing is found. */
   emptyAction?: (text: string) => ReactNode;
@@ -61,7 +61,8 @@ export function SpiritResults({
   if (!isOnline || (query.isError && !query.currentData)) {
     return (
       <>
-        {isOnline ? (
+        <OfflineBanner />
+        {isOnline && (
           <Banner
             isProblem
             icon="alert-circle-outline"
@@ -75,10 +76,13 @@ export function SpiritResults({
               />
             }
           />
-        ) : (
-          <Banner icon="cloud-off-outline" message="You're offline" />
         )}
-        <StoredSpirits text={q} renderItem={renderItem} />
+        <StoredSpirits
+          text={q}
+          filters={filters}
+          sort={sort}
+          renderItem={renderItem}
+        />
       </>
     );
   }

@@ -5,9 +5,10 @@ import { RowList } from "@/components/RowList";
 import { MessageView } from "@/components/StatusViews";
 import { Heading } from "@/components/Text";
 import { useStoredSpirits } from "@/hooks/search/use-stored-spirits";
+import type { SpiritArrangement } from "@/lib/arrange-spirits";
 import { layout } from "@/styles/layout";
 
-interface StoredSpiritsProps {
+interface StoredSpiritsProps extends SpiritArrangement {
   text: string;
   renderItem: ListRenderItem<SpiritSummary>;
 }
@@ -16,12 +17,14 @@ interface StoredSpiritsProps {
 export function StoredSpirits({
   text,
   renderItem,
+  ...arrangement
 }: StoredSpiritsProps): ReactElement {
-  const spirits = useStoredSpirits(text);
+  const spirits = useStoredSpirits(text, arrangement);
 
   return (
     <RowList
-      key={text}
+      // Each new list starts at its top.
+      key={JSON.stringify([text, arrangement])}
       data={spirits}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}

@@ -2,7 +2,9 @@ import { describeKind } from "@copita/common/styles";
 import type { SpiritSummary } from "@copita/validators/spirit";
 import { createSelector } from "@reduxjs/toolkit";
 import { useMemo } from "react";
+import { arrangeSpirits, type SpiritArrangement } from "@/lib/arrange-spirits";
 import { createFuzzySearch } from "@/lib/fuzzy-search";
+import { selectTaste } from "@/store/account/slice";
 import { selectCellarItems } from "@/store/cellar/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { selectMyReviews } from "@/store/reviews/selectors";
@@ -25,7 +27,13 @@ const selectSearch = createSelector(
 );
 
 /** The spirits that the member has viewed, reviewed or put in their cellar, narrowed by `text`. */
-export function useStoredSpirits(text: string): SpiritSummary[] {
+export function useStoredSpirits(
+  text: string,
+  arrangement: SpiritArrangement,
+): SpiritSummary[] {
   const search = useAppSelector(selectSearch);
-  return useMemo(() => search(text), [search, text]);
+  const taste = useAppSelector(selectTaste);
+  const found = useMemo(() => search(text), [search, text]);
+
+  return arrangeSpirits(found, arrangement, taste);
 }
