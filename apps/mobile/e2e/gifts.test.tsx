@@ -67,7 +67,7 @@ test("acceptance 8: an accepted gift is under its giver in Gifts I received, and
   await tap(/Kiln Smoke/);
   await type("Message", "Happy birthday");
   await tap("Send gift");
-  await screen.findByText("Gift sent to Mateo");
+  await screen.findByText("Gift sent to Mateo.");
   await screen.unmountAsync();
   await giversPhone.stop();
 

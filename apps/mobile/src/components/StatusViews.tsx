@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { OFFLINE, toFailure } from "@/lib/api/failure";
+import { NOT_FOUND, OFFLINE, toFailure } from "@/lib/api/failure";
 import { layout, SPACE } from "@/styles/layout";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -77,8 +77,16 @@ export function FailureView({
   error,
   onRetry,
 }: FailureViewProps): ReactElement {
-  const { reason, message } = toFailure(error);
+  const { status, reason, message } = toFailure(error);
   if (reason === OFFLINE.reason) return <OfflineView />;
+  if (status === NOT_FOUND)
+    return (
+      <MessageView
+        icon="eye-off-outline"
+        title="Not available"
+        message={message}
+      />
+    );
 
   return (
     <MessageView

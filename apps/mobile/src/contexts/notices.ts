@@ -6,8 +6,10 @@ export interface NoticeAction {
 }
 
 export interface Notices {
-  /** Shows a line in the snackbar. */
+  /** Answers what the member just did, in place of whatever the snackbar shows. */
   show: (message: string, action?: NoticeAction) => void;
+  /** For news, which can wait its turn. */
+  showNext: (message: string) => void;
   clear: () => void;
 }
 

@@ -153,30 +153,3 @@ describe("offline", () => {
     ]);
   });
 });
-
-test("a moderator creates a trade-show code with its show", async () => {
-  const moderator = await server.addMember({ role: "moderator" });
-  const year = new Date().getFullYear() + 2;
-  await openApp(server, { member: moderator, path: "/new-code" });
-
-  await tap("Trade show", "radio");
-  await type("Code", "stand 12");
-  await type("Offer", "A free masterclass");
-  await type("Maximum uses", "1,000");
-  await type("Last day", `03/03/${year}`);
-  await type("Name", "Test Spirits Fair");
-  await type("City", "Leeds");
-  await type("Start date", `02/02/${year}`);
-  await tap("Create code");
-
-  await screen.findByText("STAND12 is ready to use");
-  expect(
-    (await moderator.call("GET", "/moderation/codes")).items,
-  ).toMatchObject([
-    {
-      code: "STAND12",
-      maxUses: 1000,
-      tradeShow: { city: "Leeds", startDate: `${year}-02-02` },
-    },
-  ]);
-});

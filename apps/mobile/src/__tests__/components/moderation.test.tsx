@@ -101,6 +101,18 @@ describe("a catalog entry", () => {
     await expectPage(spirit, { abvPct: 57.1 });
   });
 
+  test("says beside Save that a field further up is at fault", async () => {
+    const spirit = await server.fixture("addSpirit");
+    await openAsModerator(`/edit-spirit/${spirit.id}`);
+
+    await type("Name", "");
+    await tap("Save");
+
+    expect(
+      await screen.findByText("Correct what is marked above."),
+    ).toBeOnTheScreen();
+  });
+
   test("is given an image", async () => {
     const spirit = await server.fixture("addSpirit");
     const { photos } = await openAsModerator(`/edit-spirit/${spirit.id}`);
@@ -128,6 +140,58 @@ describe("a catalog entry", () => {
   });
 });
 
+describe("the code manager", () => {
+  async function openWithUsedCode() {
+    await server.fixture("addCode", { code: "WELCOME", maxUses: 20 });
+    await author.call("POST", "/codes/redeem", { code: "WELCOME" });
+    await openAsModerator("/moderation");
+    await tap("Codes", "tab");
+  }
+
+  test("shows how often a code was used", async () => {
+    await openWithUsedCode();
+
+    expect(await screen.findByText(/^1 of 20 uses/)).toBeOnTheScreen();
+  });
+
+  test("ends a code early", async () => {
+    await openWithUsedCode();
+
+    await tap("End now: WELCOME");
+    await tap("End code");
+
+    await screen.findByText(/Ended/);
+    expect((await author.call("GET", "/me/offers")).offers).toEqual([]);
+  });
+
+  test("creates a trade-show code with its show", async () => {
+    const moderator = await server.addMember({ role: "moderator" });
+    const year = new Date().getFullYear() + 2;
+    await openApp(server, { member: moderator, path: "/new-code" });
+
+    await tap("Trade show", "radio");
+    await type("Code", "stand 12");
+    await type("Offer", "A free masterclass");
+    await type("Maximum uses", "1,000");
+    await type("Last day", `03/03/${year}`);
+    await type("Name", "Test Spirits Fair");
+    await type("City", "Leeds");
+    await type("Start date", `02/02/${year}`);
+    await tap("Create code");
+
+    await screen.findByText("STAND12 is ready to use.");
+    expect(
+      (await moderator.call("GET", "/moderation/codes")).items,
+    ).toMatchObject([
+      {
+        code: "STAND12",
+        maxUses: 1000,
+        tradeShow: { city: "Leeds", startDate: `${year}-02-02` },
+      },
+    ]);
+  });
+});
+
 describe("a member", () => {
   test("is blocked from their card", async () => {
     await openAsModerator(`/member/${author.id}`);
@@ -139,6 +203,15 @@ describe("a member", () => {
     expect((await moderator.call("GET", "/blocks")).items).toMatchObject([
       { id: author.id },
     ]);
+  });
+
+  test("who has left has no card, and nothing to try again", async () => {
+    await author.call("DELETE", "/me");
+
+    await openAsModerator(`/member/${author.id}`);
+
+    expect(await screen.findByText("Not available")).toBeOnTheScreen();
+    expect(screen.queryByText("Try again")).toBeNull();
   });
 
   test("is unblocked from the list", async () => {

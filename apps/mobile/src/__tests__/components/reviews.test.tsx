@@ -53,6 +53,16 @@ describe("the Spirit page", () => {
     ]);
   });
 
+  test("answers the latest action without waiting for an earlier Undo to pass", async () => {
+    await openPageWithReview();
+    await tap("Add to wishlist");
+    await screen.findByText("Added to your wishlist.");
+
+    await tap("Add to cellar");
+
+    expect(screen.getByText(/^Moved from your wishlist/)).toBeOnTheScreen();
+  });
+
   test("leads from a review to its author's card", async () => {
     await openPageWithReview();
 
@@ -85,6 +95,17 @@ describe("the Review editor", () => {
     expect(
       await screen.findByText("+30 LXR · New badge: First Review"),
     ).toBeOnTheScreen();
+  });
+
+  test("says that a review posted offline will follow", async () => {
+    const app = await openPageWithReview();
+    await tap("Review");
+    await raise("Rating", 1);
+    await app.setOnline(false);
+
+    await tap("Post");
+
+    expect(await screen.findByText(/will be posted once/)).toBeOnTheScreen();
   });
 
   test("opens a review that was written on another phone meanwhile", async () => {
@@ -133,6 +154,16 @@ describe("Profile", () => {
     expect(
       await screen.findByText(/hidden until a moderator decides/),
     ).toBeOnTheScreen();
+  });
+
+  test("asks before a changed taste is left unsaved", async () => {
+    await openApp(server, { member, path: "/profile" });
+    await tap(/My taste/);
+    await raise("Peaty", 1);
+
+    await tap("Back");
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
 
   test("changes the display name in Settings", async () => {

@@ -124,8 +124,6 @@ describe("Suggest new spirit", () => {
 
     await tap("Back");
 
-    expect(
-      await screen.findByText("Discard what you typed?"),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
 });

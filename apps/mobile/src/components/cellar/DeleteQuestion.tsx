@@ -16,6 +16,7 @@ export function DeleteQuestion({
   onDeleted,
 }: DeleteQuestionProps): ReactElement {
   const dispatch = useAppDispatch();
+  const thing = item.list === "wishlist" ? "wish" : "bottle";
   const lost = item.pours.length > 0 ? "its pours and details" : "its details";
 
   function confirm(): void {
@@ -26,9 +27,9 @@ export function DeleteQuestion({
 
   return (
     <Question
-      title="Delete this bottle?"
+      title={`Delete this ${thing}?`}
       message={`${item.spirit.name} leaves your ${item.list}, with ${lost}.`}
-      yesLabel="Delete bottle"
+      yesLabel={`Delete ${thing}`}
       onYes={confirm}
       onNo={onClose}
     />

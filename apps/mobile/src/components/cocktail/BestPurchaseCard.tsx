@@ -27,7 +27,7 @@ export function BestPurchaseCard({
 
   function addToPantry(): void {
     void dispatch(changePantry({ ingredient, isStocked: true }));
-    showNotice(`${capitalise(ingredient)} added to your pantry`, {
+    showNotice(`${capitalise(ingredient)} added to your pantry.`, {
       label: "Undo",
       onPress: () => dispatch(changePantry({ ingredient, isStocked: false })),
     });

@@ -39,7 +39,7 @@ export function NewCodeScreen(): ReactElement {
     },
     async onSubmit(terms) {
       await createCode(terms).unwrap();
-      showNotice(`${terms.code} is ready to use`);
+      showNotice(`${terms.code} is ready to use.`);
       router.back();
     },
   });

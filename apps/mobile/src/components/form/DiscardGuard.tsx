@@ -7,7 +7,7 @@ import { type ReactElement, useState } from "react";
 import { Question } from "@/components/Question";
 import type { Submission } from "./SubmitButton";
 
-/** Asks before the member leaves a screen with something typed and not saved. */
+/** Asks before the member leaves a screen with changes that are not saved. */
 export function DiscardGuard({
   submission,
 }: {
@@ -22,8 +22,8 @@ export function DiscardGuard({
   if (!departure) return null;
   return (
     <Question
-      title="Discard what you typed?"
-      message="It has not been saved."
+      title="Discard your changes?"
+      message="They have not been saved."
       yesLabel="Discard"
       noLabel="Keep editing"
       onYes={() => navigation.dispatch(departure)}

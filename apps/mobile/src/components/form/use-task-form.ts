@@ -16,6 +16,9 @@ import { PickerInput } from "./PickerInput";
 import type { Submission } from "./SubmitButton";
 import { TextInput } from "./TextInput";
 
+// With more fields than this, the one at fault may be out of sight from the button.
+const MOST_FIELDS_IN_VIEW = 3;
+
 const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
@@ -92,9 +95,25 @@ export function useTaskForm<Typed, Parsed>({
     (state) => !state.isDefaultValue && state.values !== sentValues,
   );
 
+  const pointerToProblem = useStore(
+    form.store,
+    ({ isFieldsValid, fieldMeta }) =>
+      !isFieldsValid && Object.keys(fieldMeta).length > MOST_FIELDS_IN_VIEW
+        ? "Correct what is marked above."
+        : undefined,
+  );
+
   function submit(): void {
     if (!form.state.isSubmitting) void form.handleSubmit();
   }
 
-  return { form, submission: { submit, isBusy, hasUnsavedEdits, failure } };
+  return {
+    form,
+    submission: {
+      submit,
+      isBusy,
+      hasUnsavedEdits,
+      failure: pointerToProblem ?? failure,
+    },
+  };
 }

@@ -54,7 +54,7 @@ export function SendStep({
         sourceCellarItemId: cellarItemId,
         message,
       });
-      showNotice(`Gift sent to ${recipient.displayName}`);
+      showNotice(`Gift sent to ${recipient.displayName}.`);
       onSent();
     },
   });

@@ -15,6 +15,7 @@ import { ReviewPhoto } from "@/components/review/ReviewPhoto";
 import { SpiritRow } from "@/components/spirit/SpiritRow";
 import { Loaded, MessageView } from "@/components/StatusViews";
 import { Text } from "@/components/Text";
+import { useNotice } from "@/contexts/notices";
 import { useAttempt } from "@/hooks/use-attempt";
 import {
   useQueuedSuggestionsQuery,
@@ -24,6 +25,12 @@ import { ApprovalForm } from "./ApprovalForm";
 import { ModeratorScreen } from "./ModeratorScreen";
 import { RejectionSheet } from "./RejectionSheet";
 import { TwinFinder } from "./TwinFinder";
+
+const CONFIRMATIONS: Record<SuggestionRuling["ruling"], string> = {
+  approve: "The suggestion is approved.",
+  twin: "Marked as a twin.",
+  reject: "The suggestion is rejected.",
+};
 
 export function DecideScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -56,12 +63,14 @@ function Decision({
 }): ReactElement {
   const { id, kind, spirit, twins } = suggestion;
   const attempt = useAttempt();
+  const showNotice = useNotice();
   const [ruleOnSuggestion, { isLoading }] = useRuleOnSuggestionMutation();
   const [twin, setTwin] = useState<SpiritSummary | null>(null);
   const [isRejecting, setIsRejecting] = useState(false);
 
   async function rule(ruling: SuggestionRuling): Promise<void> {
     await ruleOnSuggestion({ id, ...ruling }).unwrap();
+    showNotice(CONFIRMATIONS[ruling.ruling]);
     router.back();
   }
 

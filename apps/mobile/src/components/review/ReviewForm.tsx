@@ -13,9 +13,11 @@ import { Card } from "@/components/Card";
 import { useTaskForm } from "@/components/form/use-task-form";
 import { Page } from "@/components/Page";
 import { Caption } from "@/components/Text";
+import { useNotice } from "@/contexts/notices";
 import { useDraftSaving } from "@/hooks/reviews/use-draft-saving";
 import { useOpeningContent } from "@/hooks/reviews/use-opening-content";
-import { useAppDispatch } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectIsOnline } from "@/store/network";
 import type { ReviewContent } from "@/store/reviews/content";
 import { postReview } from "@/store/reviews/thunks";
 import { PhotoInput } from "./PhotoInput";
@@ -39,6 +41,8 @@ export function ReviewForm({
   spirit: SpiritSummary;
 }): ReactElement {
   const dispatch = useAppDispatch();
+  const showNotice = useNotice();
+  const isOnline = useAppSelector(selectIsOnline);
   const initialValues = useOpeningContent(spirit.id);
 
   const { form, submission } = useTaskForm({
@@ -46,6 +50,8 @@ export function ReviewForm({
     initialValues,
     async onSubmit(content) {
       await dispatch(postReview(spirit, content));
+      if (!isOnline)
+        showNotice("Your review will be posted once you are connected.");
       router.back();
     },
   });

@@ -33,7 +33,12 @@ export function NoticeProvider({
     () => ({
       show(message, action) {
         const notice = { id: nanoid(), message, action };
-        setNotices((waiting) => withNotice(waiting, notice));
+        setNotices((line) => [notice, ...line.slice(1)]);
+        AccessibilityInfo.announceForAccessibility(message);
+      },
+      showNext(message) {
+        const notice = { id: nanoid(), message };
+        setNotices((line) => [...line, notice]);
         AccessibilityInfo.announceForAccessibility(message);
       },
       clear: () => setNotices([]),
@@ -51,9 +56,7 @@ export function NoticeProvider({
           action={current.action}
           duration={current.action ? DECIDING_MS : READING_MS}
           onDismiss={() =>
-            setNotices((waiting) =>
-              waiting.filter((notice) => notice !== current),
-            )
+            setNotices((line) => line.filter((notice) => notice !== current))
           }
           wrapperStyle={{ bottom: Math.max(TAB_BAR_HEIGHT, keyboardHeight) }}
           style={styles.snackbar}
@@ -63,14 +66,6 @@ export function NoticeProvider({
       )}
     </NoticeContext>
   );
-}
-
-/** An action such as Undo is about what just happened, so it goes first. Plain news waits its turn. */
-function withNotice(waiting: Notice[], notice: Notice): Notice[] {
-  if (notice.action) return [notice, ...waiting.slice(1)];
-  return waiting.some(({ message }) => message === notice.message)
-    ? waiting
-    : [...waiting, notice];
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { userSchema } from "@copita/validators/user";
 import type { ReactElement } from "react";
 import { Card, CardFrame } from "@/components/Card";
+import { DiscardGuard } from "@/components/form/DiscardGuard";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { useTaskForm } from "@/components/form/use-task-form";
 import { Text } from "@/components/Text";
@@ -49,6 +50,7 @@ export function TasteForm({ onSaved }: { onSaved: () => void }): ReactElement {
         </form.AppField>
       </CardFrame>
       <SubmitButton label="Save my taste" submission={submission} />
+      <DiscardGuard submission={submission} />
     </>
   );
 }

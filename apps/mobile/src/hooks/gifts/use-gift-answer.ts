@@ -6,9 +6,9 @@ import { refreshCellar } from "@/store/cellar/thunks";
 import { useAppDispatch } from "@/store/hooks";
 
 const CONFIRMATIONS: Record<GiftAnswer, string> = {
-  accept: "Added to your collection",
-  decline: "Gift declined",
-  cancel: "Gift cancelled",
+  accept: "Added to your collection.",
+  decline: "Gift declined.",
+  cancel: "Gift cancelled.",
 };
 
 interface Answering {

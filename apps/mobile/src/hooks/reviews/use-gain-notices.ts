@@ -1,12 +1,12 @@
 import { useEffect, useRef } from "react";
-import { useNotice } from "@/contexts/notices";
+import { useNotices } from "@/contexts/notices";
 import { describeGains } from "@/lib/gains";
 import { selectUser } from "@/store/account/slice";
 import { useAppSelector } from "@/store/hooks";
 
 /** The one place that announces points, a level or a badge, whatever earned them. */
 export function useGainNotices(): void {
-  const showNotice = useNotice();
+  const { showNext } = useNotices();
   const user = useAppSelector(selectUser);
   const announced = useRef(user);
 
@@ -14,6 +14,6 @@ export function useGainNotices(): void {
     const before = announced.current;
     announced.current = user;
     const gains = before && user && describeGains(before, user);
-    if (gains) showNotice(gains);
-  }, [user, showNotice]);
+    if (gains) showNext(gains);
+  }, [user, showNext]);
 }

@@ -11,6 +11,8 @@ const failureSchema = errorReplySchema.extend({
 /** Why a request did not succeed. Plain data, so that the store can hold it. */
 export type Failure = z.infer<typeof failureSchema>;
 
+export const NOT_FOUND = 404;
+
 export const OFFLINE: Failure = {
   status: null,
   reason: "offline",

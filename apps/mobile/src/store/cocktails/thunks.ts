@@ -1,4 +1,3 @@
-import { capitalise } from "@copita/common/wording";
 import type { PantryChange } from "@copita/validators/cocktail";
 import { loadBetweenWrites, queueWrite } from "@/store/offline-queue/thunks";
 import type { AppThunk } from "@/store/types";
@@ -9,9 +8,11 @@ export function refreshPantry(): AppThunk {
 }
 
 export function changePantry(body: PantryChange): AppThunk {
-  const happened = body.isStocked ? "added to" : "taken out of";
+  const { ingredient, isStocked } = body;
   return queueWrite({
-    label: `${capitalise(body.ingredient)} ${happened} your pantry`,
+    label: isStocked
+      ? `Add ${ingredient} to your pantry`
+      : `Take ${ingredient} out of your pantry`,
     request: { method: "PATCH", url: "/pantry", body },
     change: pantryChanged(body),
   });

@@ -17,7 +17,7 @@ export function stopCountingActivity(): AppThunk {
     const change = dispatch(countingStopped());
     await dispatch(
       queueWrite({
-        label: "Erasing your positions from Nearby",
+        label: "Erase your positions from Nearby",
         request: { method: "DELETE", url: "/me/positions" },
         change,
       }),

@@ -8,7 +8,7 @@ import type { LocalFile } from "@/lib/device/files";
 
 export interface QueuedWrite {
   id: string;
-  /** What the member reads while it waits, such as "Pour of 40 ml from Glen Test". */
+  /** What the member reads while it waits, such as "Pour 40 ml of Glen Test". */
   label: string;
   /** Must be safe to send twice, since a reply can be lost. */
   request: Pick<ServerRequest, "method" | "url" | "body">;

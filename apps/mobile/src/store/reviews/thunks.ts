@@ -42,7 +42,7 @@ export function postReview(
 
     await dispatch(
       queueWrite({
-        label: `Review of ${spirit.name}`,
+        label: `Post your review of ${spirit.name}`,
         request: { method: "POST", url: "/reviews", body },
         photo: photo.file,
         change: reviewPosted(writtenNow(spirit, content)),
@@ -56,7 +56,7 @@ export function deleteReview({ id: spiritId, name }: SpiritSummary): AppThunk {
   return async (dispatch) => {
     await dispatch(
       queueWrite({
-        label: `Deleting your review of ${name}`,
+        label: `Delete your review of ${name}`,
         request: { method: "DELETE", url: `/spirits/${spiritId}/review` },
         change: reviewDeleted({ spiritId }),
       }),

@@ -1,6 +1,7 @@
 import type { SpiritSummary } from "@copita/validators/spirit";
 import type { SpiritPage } from "@copita/validators/spirit-page";
 import { createSlice } from "@reduxjs/toolkit";
+import { NOT_FOUND } from "@/lib/api/failure";
 import { spiritPageApi } from "@/lib/api/spirit-page";
 
 export const MOST_PAGES_KEPT = 100;
@@ -26,7 +27,7 @@ export const viewedSpiritsSlice = createSlice({
       state.pages = [page, ...others].slice(0, MOST_PAGES_KEPT);
     });
     builder.addMatcher(matchRejected, (state, { payload: failure, meta }) => {
-      if (failure?.status !== 404) return;
+      if (failure?.status !== NOT_FOUND) return;
       state.pages = state.pages.filter(
         ({ id }) => id !== meta.arg.originalArgs,
       );
