@@ -1,14 +1,24 @@
+import { formatCount } from "@copita/common/wording";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { RADIUS, SPACE } from "@/styles/layout";
 import { Caption, Text } from "./Text";
 
-interface FigureTilesProps {
-  figures: { value: string; label: string }[];
+interface Figure {
+  value: string;
+  label: string;
 }
 
-export function FigureTiles({ figures }: FigureTilesProps): ReactElement {
+/** "1 Review", "1,200 Reviews". */
+export function countFigure(count: number, singular: string): Figure {
+  return {
+    value: formatCount(count),
+    label: count === 1 ? singular : `${singular}s`,
+  };
+}
+
+export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
   const { colors } = useTheme();
 
   return (

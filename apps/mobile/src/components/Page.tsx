@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import { RefreshControl, type ScrollViewProps, StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useBottomRoom } from "@/hooks/use-bottom-room";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
@@ -11,11 +11,16 @@ const ROOM_ABOVE_KEYBOARD = 120;
 interface PageProps {
   /** Offers pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  onScroll?: ScrollViewProps["onScroll"];
   children: ReactNode;
 }
 
 /** A screen's scrolling body, clear of the keyboard and the home bar. */
-export function Page({ onRefresh, children }: PageProps): ReactElement {
+export function Page({
+  onRefresh,
+  onScroll,
+  children,
+}: PageProps): ReactElement {
   const pull = usePullToRefresh(async () => onRefresh?.());
   const bottomRoom = useBottomRoom();
 
@@ -23,6 +28,7 @@ export function Page({ onRefresh, children }: PageProps): ReactElement {
     <KeyboardAwareScrollView
       bottomOffset={ROOM_ABOVE_KEYBOARD}
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
       refreshControl={onRefresh && <RefreshControl {...pull} />}
       contentContainerStyle={[
         layout.page,

@@ -2,12 +2,9 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { layout, SPACE } from "@/styles/layout";
+import { layout, SPACE, TITLE_SCALE_LIMIT } from "@/styles/layout";
 import { IconButton } from "./IconButton";
 import { Heading } from "./Text";
-
-// Titles are large already, and at full scale they would leave no room for what they head.
-const TITLE_SCALE_LIMIT = 1.4;
 
 export interface ScreenProps {
   title: string;

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { useChosenInView } from "@/hooks/use-chosen-in-view";
 import { TAB_LIST } from "@/lib/tab-list";
 import { layout, SPACE, TOUCH_TARGET } from "@/styles/layout";
 import { CountBadge } from "./CountBadge";
@@ -20,10 +21,12 @@ export function Segments<Value extends string>({
   onChoose,
 }: SegmentsProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const { stripRef, notePlace } = useChosenInView(chosen);
 
   return (
     <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
       <ScrollView
+        ref={stripRef}
         {...TAB_LIST}
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -35,6 +38,7 @@ export function Segments<Value extends string>({
             key={value}
             role="tab"
             aria-selected={value === chosen}
+            onLayout={(event) => notePlace(value, event)}
             onPress={() => onChoose(value)}
             style={[
               layout.row,

@@ -10,6 +10,8 @@ export const SPACE = {
 } as const;
 export const RADIUS = { control: 12, card: 16, pill: 28 } as const;
 export const TOUCH_TARGET = 48;
+/** Titles are large already, and at full scale they would leave no room for what they head. */
+export const TITLE_SCALE_LIMIT = 1.4;
 export const MOTION_MS = 200;
 
 export const layout = StyleSheet.create({

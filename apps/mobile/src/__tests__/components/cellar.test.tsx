@@ -64,6 +64,15 @@ describe("the Cellar", () => {
     await expectListed(["Añejo Test"]);
   });
 
+  test("adds up the prices", async () => {
+    await own("Glen Test", { price: 1200 });
+    await own("Ron Test", { price: 34.5 });
+
+    await open("/cellar");
+
+    await expectText("1,234.50");
+  });
+
   test("sorts by name", async () => {
     await tap("Sort and filter");
     await tap("Name", "radio");

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { openApp, raise, tap, type } from "../support/app";
 import { setUpServer } from "../support/server";
 
@@ -30,6 +30,19 @@ describe("the Spirit page", () => {
     await app.restart();
 
     expect(await screen.findByText(/Bonfire/)).toBeOnTheScreen();
+  });
+
+  test("keeps the spirit's name in view as it scrolls", async () => {
+    const spirit = await server.fixture("addSpirit", { name: "Glen Test" });
+    await openPageWithReview({ spiritId: spirit.id });
+
+    await fireEventAsync.scroll(screen.getByText("Details"), {
+      nativeEvent: { contentOffset: { y: 400 } },
+    });
+
+    expect(
+      screen.getAllByText("Glen Test", { includeHiddenElements: true }),
+    ).toHaveLength(2);
   });
 
   test("words its radar for screen readers", async () => {

@@ -9,7 +9,7 @@ import { drawnLevel } from "@/lib/cellar/drawn-level";
 import { describeLevel } from "@/lib/cellar/wording";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
-import { layout, SPACE } from "@/styles/layout";
+import { layout, SPACE, TITLE_SCALE_LIMIT } from "@/styles/layout";
 
 export function BottleHeader({ item }: { item: CellarItem }): ReactElement {
   const level = describeLevel(item, useAppSelector(selectUnit));
@@ -19,7 +19,10 @@ export function BottleHeader({ item }: { item: CellarItem }): ReactElement {
       <DrawnBottle spirit={item.spirit} height={148} level={drawnLevel(item)} />
       <View style={[layout.fill, styles.lines]}>
         <Caption>{describeKind(item.spirit)}</Caption>
-        <Heading variant="headlineMedium" maxFontSizeMultiplier={1.4}>
+        <Heading
+          variant="headlineMedium"
+          maxFontSizeMultiplier={TITLE_SCALE_LIMIT}
+        >
           {item.spirit.name}
         </Heading>
         <Text>

@@ -2,9 +2,10 @@ import { formatVolume, type VolumeUnit } from "@copita/common/volume";
 import { countOf, formatCount } from "@copita/common/wording";
 import type { CellarItem } from "@copita/validators/cellar";
 import type { ReactElement } from "react";
-import { FigureTiles } from "@/components/FigureTiles";
+import { countFigure, FigureTiles } from "@/components/FigureTiles";
 import { Caption } from "@/components/Text";
 import type { BottleSegment } from "@/lib/cellar/arrange";
+import { formatPrice } from "@/lib/cellar/wording";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
 
@@ -35,14 +36,11 @@ function CollectionTiles({ items }: { items: CellarItem[] }): ReactElement {
   const spent = items.reduce((sum, { price }) => sum + (price ?? 0), 0);
 
   const figures = [
-    {
-      label: items.length === 1 ? "Bottle" : "Bottles",
-      value: formatCount(items.length),
-    },
+    countFigure(items.length, "Bottle"),
     { label: "Open", value: formatCount(open.length) },
   ];
   if (spent > 0)
-    figures.push({ label: "Spent", value: formatCount(Math.round(spent)) });
+    figures.push({ label: "Total price", value: formatPrice(spent) });
   return <FigureTiles figures={figures} />;
 }
 

@@ -64,7 +64,13 @@ function DetailsForm({ item }: { item: CellarItem }): ReactElement {
       </Card>
       <Card title="Only you see these">
         <form.AppField name="price">
-          {(field) => <field.TextInput label="Price" inputMode="decimal" />}
+          {(field) => (
+            <field.TextInput
+              label="Price"
+              hint="Use one currency for all your bottles."
+              inputMode="decimal"
+            />
+          )}
         </form.AppField>
         <form.AppField name="purchaseDate">
           {(field) => <field.DayInput label="Purchase date" />}

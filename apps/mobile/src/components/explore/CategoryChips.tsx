@@ -1,15 +1,14 @@
 import { formatCount } from "@copita/common/wording";
 import type { Category } from "@copita/validators/catalog";
-import { type ReactElement, useEffect, useRef } from "react";
+import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/Chip";
 import type { Choice } from "@/components/ChoiceSheet";
 import { TYPE_CHOICES } from "@/components/spirit/type-choices";
-import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
+import { useChosenInView } from "@/hooks/use-chosen-in-view";
 import { SPACE } from "@/styles/layout";
 
 const ALL: Choice = { value: "", label: "All" };
-const ROOM_BEFORE_CHOSEN = 120;
 
 interface CategoryChipsProps {
   /** Without these, the chips work and show no counts. */
@@ -23,23 +22,12 @@ export function CategoryChips({
   chosen,
   onChoose,
 }: CategoryChipsProps): ReactElement {
-  const strip = useRef<ScrollView>(null);
-  const offsets = useRef(new Map<string, number>());
-  const animated = !useIsMotionReduced();
-
-  // The filters can choose a chip that is out of view.
-  useEffect(() => {
-    const x = Math.max(
-      0,
-      (offsets.current.get(chosen) ?? 0) - ROOM_BEFORE_CHOSEN,
-    );
-    strip.current?.scrollTo({ x, animated });
-  }, [chosen, animated]);
+  const { stripRef, notePlace } = useChosenInView(chosen);
 
   return (
     <View role="radiogroup" aria-label="Category">
       <ScrollView
-        ref={strip}
+        ref={stripRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -48,9 +36,7 @@ export function CategoryChips({
         {[ALL, ...TYPE_CHOICES].map((choice) => (
           <View
             key={choice.value}
-            onLayout={({ nativeEvent }) =>
-              offsets.current.set(choice.value, nativeEvent.layout.x)
-            }
+            onLayout={(event) => notePlace(choice.value, event)}
           >
             <Chip
               label={categories ? withCount(choice, categories) : choice.label}

@@ -5,7 +5,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
-import { FigureTiles } from "@/components/FigureTiles";
+import { countFigure, FigureTiles } from "@/components/FigureTiles";
 import { PagedRows } from "@/components/PagedRows";
 import { ReportReviewButton } from "@/components/review/ReportReviewButton";
 import { ReviewOfSpirit } from "@/components/review/ReviewOfSpirit";
@@ -63,8 +63,8 @@ function Introduction({ member }: { member: MemberCard }): ReactElement {
       <FigureTiles
         figures={[
           { label: "Level", value: formatCount(member.level) },
-          { label: "Reviews", value: formatCount(member.reviewCount) },
-          { label: "Badges", value: formatCount(member.badges.length) },
+          countFigure(member.reviewCount, "Review"),
+          countFigure(member.badges.length, "Badge"),
         ]}
       />
       {member.badges.length > 0 && <EarnedBadges badges={member.badges} />}

@@ -1,11 +1,10 @@
 import { isOwned } from "@copita/common/bottle";
-import { formatCount } from "@copita/common/wording";
 import type { User } from "@copita/validators/user";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { CardFrame } from "@/components/Card";
 import { OfferCards } from "@/components/code/OfferCards";
-import { FigureTiles } from "@/components/FigureTiles";
+import { countFigure, FigureTiles } from "@/components/FigureTiles";
 import { IconButton } from "@/components/IconButton";
 import { MemberHeading } from "@/components/member/MemberHeading";
 import { MenuRow } from "@/components/MenuRow";
@@ -57,9 +56,9 @@ function Totals({ user }: { user: User }): ReactElement {
   return (
     <FigureTiles
       figures={[
-        { label: "Reviews", value: formatCount(reviews.length) },
-        { label: "Bottles", value: formatCount(bottles.length) },
-        { label: "Badges", value: formatCount(user.badges.length) },
+        countFigure(reviews.length, "Review"),
+        countFigure(bottles.length, "Bottle"),
+        countFigure(user.badges.length, "Badge"),
       ]}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectLatestScan, sureMatchDoubted } from "@/store/scan/slice";
+import { layout } from "@/styles/layout";
 
 /** On a page that a scan opened by itself: the way back to the other candidates. */
 export function ScanDoubt({ scanId }: { scanId: string }): ReactElement | null {
@@ -20,6 +21,7 @@ export function ScanDoubt({ scanId }: { scanId: string }): ReactElement | null {
       kind="outlined"
       isCompact
       label="Not this bottle?"
+      style={layout.shrink}
       onPress={doubt}
     />
   );

@@ -64,14 +64,16 @@ export function AromaRadar({
           strokeWidth={2}
           strokeLinejoin="round"
         />
-        <Polygon
-          points={outline((family) => taste[family] ?? 0)}
-          fill="none"
-          stroke={colors.onTertiaryContainer}
-          strokeWidth={2}
-          strokeDasharray={TASTE_DASHES}
-          strokeLinejoin="round"
-        />
+        {hasAroma(taste) && (
+          <Polygon
+            points={outline((family) => taste[family] ?? 0)}
+            fill="none"
+            stroke={colors.onTertiaryContainer}
+            strokeWidth={2}
+            strokeDasharray={TASTE_DASHES}
+            strokeLinejoin="round"
+          />
+        )}
         {AROMA_FAMILIES.map((family) => (
           <Text
             key={family}

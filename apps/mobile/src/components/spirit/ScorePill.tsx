@@ -18,7 +18,16 @@ export function ScorePill({
 
   if (score === null) {
     return (
-      <View style={[styles.pill, { backgroundColor: colors.surfaceVariant }]}>
+      <View
+        style={[
+          styles.pill,
+          styles.outlined,
+          {
+            backgroundColor: colors.surfaceVariant,
+            borderColor: colors.outlineVariant,
+          },
+        ]}
+      >
         <Text
           aria-label="No match score"
           variant="labelMedium"
@@ -52,4 +61,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
   },
+  outlined: { borderWidth: 1 },
 });

@@ -9,7 +9,7 @@ import { ServerPhoto } from "@/components/ServerPhoto";
 import { Caption, Heading } from "@/components/Text";
 import { selectTaste } from "@/store/account/slice";
 import { useAppSelector } from "@/store/hooks";
-import { layout, RADIUS, SPACE } from "@/styles/layout";
+import { layout, RADIUS, SPACE, TITLE_SCALE_LIMIT } from "@/styles/layout";
 import { AverageRating } from "./AverageRating";
 import { describeOrigin } from "./origin";
 import { ScorePill } from "./ScorePill";
@@ -48,7 +48,12 @@ export function SpiritHero({
       </View>
       <View style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>
         <Caption>{describeKind(spirit)}</Caption>
-        <Heading variant="headlineMedium">{spirit.name}</Heading>
+        <Heading
+          variant="headlineMedium"
+          maxFontSizeMultiplier={TITLE_SCALE_LIMIT}
+        >
+          {spirit.name}
+        </Heading>
         {facts.length > 0 && <Caption>{facts.join(" · ")}</Caption>}
         <View style={[layout.wrappingRow, styles.figures]}>
           <AverageRating spirit={spirit} />

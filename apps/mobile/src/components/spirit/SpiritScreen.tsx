@@ -1,16 +1,12 @@
 import type { SpiritPage } from "@copita/validators/spirit-page";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { OwnershipBanner } from "@/components/cellar/OwnershipBanner";
 import { FixEntryButton } from "@/components/moderation/FixEntryButton";
 import { Page } from "@/components/Page";
-import { ScanDoubt } from "@/components/scan/ScanDoubt";
-import { BackButton } from "@/components/Screen";
 import { Loaded } from "@/components/StatusViews";
 import { Text } from "@/components/Text";
 import { useSpiritPage } from "@/hooks/reviews/use-spirit-page";
@@ -21,17 +17,29 @@ import { ReviewsCard } from "./ReviewsCard";
 import { SimilarCard } from "./SimilarCard";
 import { SpiritActions } from "./SpiritActions";
 import { SpiritHero } from "./SpiritHero";
+import { SpiritTopBar } from "./SpiritTopBar";
+
+const SCROLLED_PAST_NAME = 96;
 
 type SpiritParams = { id: string; bottleMl?: string; scanId?: string };
 
 export function SpiritScreen(): ReactElement {
   const { id, bottleMl, scanId } = useLocalSearchParams<SpiritParams>();
   const { spirit, ...query } = useSpiritPage(id);
+  const [isPastName, setIsPastName] = useState(false);
 
   return (
     <View style={layout.fill}>
-      <TopBar scanId={scanId} />
-      <Page onRefresh={() => query.refetch().unwrap()}>
+      <SpiritTopBar
+        title={isPastName ? spirit?.name : undefined}
+        scanId={scanId}
+      />
+      <Page
+        onRefresh={() => query.refetch().unwrap()}
+        onScroll={({ nativeEvent }) =>
+          setIsPastName(nativeEvent.contentOffset.y > SCROLLED_PAST_NAME)
+        }
+      >
         {spirit && (
           <>
             <View style={[layout.edgeToEdge, styles.underTopBar]}>
@@ -57,24 +65,6 @@ export function SpiritScreen(): ReactElement {
   );
 }
 
-function TopBar({ scanId }: { scanId?: string }): ReactElement {
-  const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
-
-  return (
-    <View
-      style={[
-        layout.wrappingRow,
-        styles.topBar,
-        { paddingTop: top + SPACE.xs, backgroundColor: colors.surfaceVariant },
-      ]}
-    >
-      <BackButton />
-      {scanId !== undefined && <ScanDoubt scanId={scanId} />}
-    </View>
-  );
-}
-
 function Cards({ page }: { page: SpiritPage }): ReactElement {
   if (page.status === "pending") return <FactsCard spirit={page} />;
 
@@ -94,10 +84,5 @@ function Cards({ page }: { page: SpiritPage }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  topBar: {
-    justifyContent: "space-between",
-    padding: SPACE.xs,
-    paddingRight: SPACE.edge,
-  },
   underTopBar: { marginTop: -SPACE.edge },
 });
