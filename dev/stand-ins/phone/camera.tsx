@@ -8,7 +8,7 @@ import { layout } from "@/styles/layout";
 
 type BarcodeListener = NonNullable<ViewfinderProps["onBarcode"]>;
 
-export interface StandInCamera extends Camera {
+interface StandInCamera extends Camera {
   access: Access;
   /** One frame with a barcode in view. */
   see(barcode: string, symbology?: Symbology): void;

@@ -1,6 +1,6 @@
 import type { Connectivity } from "@/lib/device/connectivity";
 
-export interface SwitchedConnectivity extends Connectivity {
+interface SwitchedConnectivity extends Connectivity {
   /** Airplane mode. */
   setOnline(isOnline: boolean): void;
   /** Leaves the running app offline for good. One that starts later is not affected. */

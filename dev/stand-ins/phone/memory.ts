@@ -11,7 +11,7 @@ export function createMemoryTokenStore(): TokenStore {
   };
 }
 
-export interface MemoryFiles extends Files {
+interface MemoryFiles extends Files {
   /** Sets what the picker gives from now on. */
   offer(name: string, content: BlobPart): void;
   shared: Parameters<Files["share"]>[0][];
@@ -42,7 +42,7 @@ export function createMemoryFiles(): MemoryFiles {
   };
 }
 
-export interface MemoryPhotos extends Photos {
+interface MemoryPhotos extends Photos {
   /** Sets what the camera and the library give from now on. The stand-in recognizer answers by the name. */
   offer(name: string): void;
 }

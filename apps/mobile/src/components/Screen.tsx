@@ -27,7 +27,7 @@ export function TabScreen({
         <Heading
           variant="headlineLarge"
           maxFontSizeMultiplier={TITLE_SCALE_LIMIT}
-          style={styles.tabTitle}
+          style={layout.grow}
         >
           {title}
         </Heading>
@@ -83,7 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.edge,
     paddingVertical: SPACE.md,
   },
-  tabTitle: { flexGrow: 1 },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -16,10 +16,13 @@ export const MOTION_MS = 200;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   centred: { alignItems: "center", justifyContent: "center" },
   centredText: { textAlign: "center" },
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  /** A small icon and its words. */
+  tightRow: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   wrappingRow: {
     flexDirection: "row",
     flexWrap: "wrap",

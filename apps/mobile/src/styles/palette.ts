@@ -1,6 +1,6 @@
 import type { MD3Theme } from "react-native-paper";
 
-export type Palette = MD3Theme["colors"];
+type Palette = MD3Theme["colors"];
 export type ColourRole = Exclude<keyof Palette, "elevation">;
 
 const LIGHT = {

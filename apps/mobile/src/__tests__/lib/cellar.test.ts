@@ -1,10 +1,6 @@
 import fc from "fast-check";
 import { arrange, ORDERS } from "@/lib/cellar/arrange";
-import {
-  parseGrouped,
-  parseVolume,
-  stepVolume,
-} from "@/lib/cellar/typed-amounts";
+import { parseGrouped, parseVolume, stepVolume } from "@/lib/typed-amounts";
 import { describeOwnership } from "@/lib/cellar/wording";
 
 function bottle(name: string, fields = {}) {

@@ -22,7 +22,7 @@ import type { TestServer } from "./server";
 
 const ANY_IMAGE = readFileSync(resolve(__dirname, "../../../assets/glass.png"));
 
-export type TestPhone = ReturnType<typeof createPhone>;
+type TestPhone = ReturnType<typeof createPhone>;
 
 let phoneInUse: TestPhone | undefined;
 

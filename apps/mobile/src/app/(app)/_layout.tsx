@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ScreenStack } from "@/components/shell/ScreenStack";
-import { useAccountSync } from "@/hooks/use-account-sync";
+import { useAccountSync } from "@/hooks/account/use-account-sync";
 
 export const unstable_settings = { anchor: "(tabs)" };
 

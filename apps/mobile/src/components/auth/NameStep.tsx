@@ -1,14 +1,14 @@
 import { introductionSchema } from "@copita/validators/auth";
 import type { ReactElement } from "react";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 import type { z } from "zod";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { useTaskForm } from "@/components/form/use-task-form";
 import { Caption } from "@/components/Text";
-import { useDevice } from "@/contexts/device";
 import { useBackButton } from "@/hooks/use-back-button";
+import { useServerPage } from "@/hooks/use-server-page";
 import { layout } from "@/styles/layout";
 import { WelcomePage } from "./WelcomePage";
 
@@ -25,7 +25,7 @@ export function NameStep({
   onIntroduced,
   onBack,
 }: NameStepProps): ReactElement {
-  const { apiUrl } = useDevice();
+  const openPage = useServerPage();
   const { form, submission } = useTaskForm({
     schema: introductionSchema,
     initialValues,
@@ -70,13 +70,13 @@ export function NameStep({
           kind="plain"
           isCompact
           label="Terms"
-          onPress={() => Linking.openURL(`${apiUrl}/terms`)}
+          onPress={() => openPage("/terms")}
         />
         <Button
           kind="plain"
           isCompact
           label="Privacy"
-          onPress={() => Linking.openURL(`${apiUrl}/privacy`)}
+          onPress={() => openPage("/privacy")}
         />
       </View>
     </WelcomePage>

@@ -1,9 +1,8 @@
 import type { SpiritSummary } from "@copita/validators/spirit";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { PictureTile, TILE_DRAWING_HEIGHT } from "@/components/PictureTile";
 import { ServerPhoto } from "@/components/ServerPhoto";
-import { layout, RADIUS } from "@/styles/layout";
 import { DrawnBottle } from "./DrawnBottle";
 
 interface BottleTileProps {
@@ -12,32 +11,18 @@ interface BottleTileProps {
   level?: number;
 }
 
-/** The picture at the start of a row. */
 export function BottleTile({ spirit, level }: BottleTileProps): ReactElement {
-  const { colors } = useTheme();
-
   return (
-    <View
-      style={[
-        layout.centred,
-        styles.tile,
-        { backgroundColor: colors.surfaceVariant },
-      ]}
-    >
+    <PictureTile>
       {spirit.imageUrl && level === undefined ? (
         <ServerPhoto url={spirit.imageUrl} style={StyleSheet.absoluteFill} />
       ) : (
-        <DrawnBottle spirit={spirit} height={66} level={level} />
+        <DrawnBottle
+          spirit={spirit}
+          height={TILE_DRAWING_HEIGHT}
+          level={level}
+        />
       )}
-    </View>
+    </PictureTile>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    width: 60,
-    height: 76,
-    borderRadius: RADIUS.control,
-    overflow: "hidden",
-  },
-});

@@ -5,7 +5,7 @@ import { Chip } from "@/components/Chip";
 import { IconButton } from "@/components/IconButton";
 import { Caption } from "@/components/Text";
 import { TextEntry } from "@/components/TextEntry";
-import { parseVolume, stepVolume } from "@/lib/cellar/typed-amounts";
+import { parseVolume, stepVolume } from "@/lib/typed-amounts";
 import { FONTS } from "@/styles/fonts";
 import { layout, SPACE } from "@/styles/layout";
 

@@ -2,29 +2,26 @@ import { formatVolume } from "@copita/common/volume";
 import type { CellarItem } from "@copita/validators/cellar";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Caption, Text } from "@/components/Text";
+import { FactLines } from "@/components/FactLines";
 import { formatPrice } from "@/lib/cellar/wording";
 import { formatDay } from "@/lib/days";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
-import { layout } from "@/styles/layout";
 
 export function BottleDetails({ item }: { item: CellarItem }): ReactElement {
   const unit = useAppSelector(selectUnit);
-  const details = Object.entries({
+  const arrival = item.source === "gift" ? "Received as a gift" : "Added";
+  const facts = {
     "Bottle size": formatVolume(item.bottleMl, "ml"),
     "Pour size": formatVolume(item.pourMl, unit),
-    Price: item.price !== null && formatPrice(item.price),
+    Price: item.price === null ? null : formatPrice(item.price),
     "Purchase date": item.purchaseDate && formatDay(item.purchaseDate),
     Shelf: item.shelf,
-    [item.source === "gift" ? "Received as a gift" : "Added"]: formatDay(
-      item.addedAt,
-    ),
+    [arrival]: formatDay(item.addedAt),
     Note: item.note,
-  }).filter(([, value]) => value);
+  };
 
   return (
     <Card
@@ -40,16 +37,7 @@ export function BottleDetails({ item }: { item: CellarItem }): ReactElement {
         />
       }
     >
-      {details.map(([label, value]) => (
-        <View key={label} accessible style={[layout.wrappingRow, styles.line]}>
-          <Caption>{label}</Caption>
-          <Text style={layout.shrink}>{value}</Text>
-        </View>
-      ))}
+      <FactLines facts={facts} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { justifyContent: "space-between", rowGap: 0 },
-});

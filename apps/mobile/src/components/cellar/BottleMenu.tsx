@@ -1,11 +1,14 @@
-import { isOwned } from "@copita/common/bottle";
 import type { CellarItem } from "@copita/validators/cellar";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { CardFrame } from "@/components/Card";
 import { MenuRow } from "@/components/MenuRow";
 import type { PerformAction } from "@/hooks/cellar/use-bottle-actions";
-import { BOTTLE_ACTIONS, type BottleAction } from "@/lib/cellar/actions";
+import {
+  BOTTLE_ACTIONS,
+  type BottleAction,
+  canBeGiven,
+} from "@/lib/cellar/actions";
 
 interface BottleMenuProps {
   item: CellarItem;
@@ -18,10 +21,7 @@ export function BottleMenu({
   actions,
   onAction,
 }: BottleMenuProps): ReactElement {
-  const { id, spiritId, spirit } = item;
-  // Only its author can see a spirit that still waits for a moderator.
-  const canBeGiven =
-    isOwned(item) && !item.isReserved && spirit.status === "active";
+  const { id, spiritId, list } = item;
 
   return (
     <CardFrame>
@@ -30,7 +30,7 @@ export function BottleMenu({
         label="Tasting notes and reviews"
         onPress={() => router.navigate(`/spirit/${spiritId}`)}
       />
-      {canBeGiven && (
+      {list === "collection" && canBeGiven(item) && (
         <MenuRow
           icon="gift-outline"
           label="Give as gift"

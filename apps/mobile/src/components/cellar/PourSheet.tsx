@@ -12,7 +12,7 @@ import { Button } from "@/components/Button";
 import { DrinkResponsibly } from "@/components/DrinkResponsibly";
 import { Sheet } from "@/components/Sheet";
 import { useLogPour } from "@/hooks/cellar/use-log-pour";
-import { parseVolume } from "@/lib/cellar/typed-amounts";
+import { parseVolume } from "@/lib/typed-amounts";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
 import { AmountPicker } from "./AmountPicker";

@@ -2,12 +2,10 @@ import { capitalise } from "@copita/common/wording";
 import type { Cocktail } from "@copita/validators/cocktail";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
 import { DrawnGlass } from "@/components/glass/DrawnGlass";
 import { ListRow } from "@/components/ListRow";
+import { PictureTile, TILE_DRAWING_HEIGHT } from "@/components/PictureTile";
 import { Caption } from "@/components/Text";
-import { layout, RADIUS } from "@/styles/layout";
 import { Readiness } from "./Readiness";
 
 export const CocktailRow = memo(function CocktailRow({
@@ -15,22 +13,15 @@ export const CocktailRow = memo(function CocktailRow({
 }: {
   cocktail: Cocktail;
 }): ReactElement {
-  const { colors } = useTheme();
   const needed = cocktail.ingredients.filter(({ isOptional }) => !isOptional);
 
   return (
     <ListRow
       title={cocktail.name}
       picture={
-        <View
-          style={[
-            layout.centred,
-            styles.tile,
-            { backgroundColor: colors.surfaceVariant },
-          ]}
-        >
-          <DrawnGlass cocktail={cocktail} height={66} />
-        </View>
+        <PictureTile>
+          <DrawnGlass cocktail={cocktail} height={TILE_DRAWING_HEIGHT} />
+        </PictureTile>
       }
       onPress={() => router.navigate(`/cocktail/${cocktail.id}`)}
     >
@@ -40,8 +31,4 @@ export const CocktailRow = memo(function CocktailRow({
       <Readiness cocktail={cocktail} />
     </ListRow>
   );
-});
-
-const styles = StyleSheet.create({
-  tile: { width: 60, height: 76, borderRadius: RADIUS.control },
 });

@@ -2,12 +2,12 @@ import { missingFor } from "@copita/common/cocktails/can-make";
 import { countOf } from "@copita/common/wording";
 import type { Cocktail } from "@copita/validators/cocktail";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { selectStock } from "@/store/cocktails/selectors";
 import { useAppSelector } from "@/store/hooks";
-import { layout, SPACE } from "@/styles/layout";
+import { layout } from "@/styles/layout";
 
 const MOST_MISSING_NAMED = 2;
 
@@ -17,7 +17,7 @@ export function Readiness({ cocktail }: { cocktail: Cocktail }): ReactElement {
   const colour = isReady ? "tertiary" : "primary";
 
   return (
-    <View style={[layout.row, styles.readiness]}>
+    <View style={layout.tightRow}>
       <Icon
         name={isReady ? "check-circle" : "basket-outline"}
         size={18}
@@ -35,5 +35,3 @@ function listBriefly(ingredients: string[]): string {
     return countOf(ingredients.length, "ingredient");
   return ingredients.join(" and ");
 }
-
-const styles = StyleSheet.create({ readiness: { gap: SPACE.xs } });

@@ -10,7 +10,7 @@ import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { Loaded, MessageView } from "@/components/StatusViews";
 import { useRecipes } from "@/hooks/cocktails/use-recipes";
-import { useSpiritPage } from "@/hooks/reviews/use-spirit-page";
+import { useSpiritPage } from "@/hooks/use-spirit-page";
 import { selectStock } from "@/store/cocktails/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { CocktailList } from "./CocktailList";

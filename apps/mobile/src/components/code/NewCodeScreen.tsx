@@ -1,17 +1,15 @@
 import { CODE_KINDS, type NewTradeShow } from "@copita/validators/code";
 import { useStore } from "@tanstack/react-form";
-import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { Card } from "@/components/Card";
 import { DiscardGuard } from "@/components/form/DiscardGuard";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { useTaskForm } from "@/components/form/use-task-form";
+import { ModeratorScreen } from "@/components/moderation/ModeratorScreen";
 import { Page } from "@/components/Page";
-import { Screen } from "@/components/Screen";
 import { useNotice } from "@/contexts/notices";
 import { useCreateCodeMutation } from "@/lib/api/codes";
-import { selectUser } from "@/store/account/slice";
-import { useAppSelector } from "@/store/hooks";
 import { codeFormSchema } from "./code-form";
 import { KIND_LABELS } from "./kinds";
 
@@ -24,7 +22,6 @@ export function NewCodeScreen(): ReactElement {
     city = "",
     startDate = "",
   } = useLocalSearchParams<Partial<NewTradeShow>>();
-  const role = useAppSelector(selectUser)?.role;
   const showNotice = useNotice();
   const [createCode] = useCreateCodeMutation();
   const { form, submission } = useTaskForm({
@@ -45,9 +42,8 @@ export function NewCodeScreen(): ReactElement {
   });
   const kind = useStore(form.store, ({ values }) => values.kind);
 
-  if (role !== "moderator") return <Redirect href="/" />;
   return (
-    <Screen title="New code">
+    <ModeratorScreen title="New code">
       <Page>
         <Card>
           <form.AppField name="kind">
@@ -100,6 +96,6 @@ export function NewCodeScreen(): ReactElement {
         <SubmitButton label="Create code" submission={submission} />
       </Page>
       <DiscardGuard submission={submission} />
-    </Screen>
+    </ModeratorScreen>
   );
 }

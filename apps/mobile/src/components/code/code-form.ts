@@ -9,8 +9,7 @@ import { daySchema } from "@copita/validators/fields";
 import { endOfDay } from "date-fns/endOfDay";
 import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
-
-const THOUSANDS_SEPARATOR = /[,.\s](?=\d{3})/g;
+import { parseGrouped } from "@/lib/typed-amounts";
 
 interface TypedTerms {
   kind: CodeKind;
@@ -32,7 +31,7 @@ export const codeFormSchema: z.ZodType<NewCode, TypedTerms> = z
     codeTermsSchema.extend({
       maxUses: z
         .string()
-        .transform((text) => Number(text.replace(THOUSANDS_SEPARATOR, "")))
+        .transform((text) => parseGrouped(text) ?? 0)
         .pipe(codeTermsSchema.shape.maxUses),
       expiresAt: daySchema.transform((day) =>
         endOfDay(parseISO(day)).toISOString(),

@@ -78,7 +78,7 @@ export function FiltersForm({
         />
         <Button
           label="Show spirits"
-          style={styles.apply}
+          style={layout.grow}
           onPress={submission.submit}
         />
       </View>
@@ -88,5 +88,4 @@ export function FiltersForm({
 
 const styles = StyleSheet.create({
   buttons: { marginTop: SPACE.sm },
-  apply: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { MemberLine } from "@/components/member/MemberLine";
 import { SearchBox } from "@/components/SearchBox";
 import { Segments } from "@/components/Segments";
 import { OfflineView } from "@/components/StatusViews";
@@ -9,7 +10,6 @@ import { layout } from "@/styles/layout";
 import { CatalogPicks } from "./CatalogPicks";
 import { CellarPicks } from "./CellarPicks";
 import { IdeaPicks } from "./IdeaPicks";
-import { MemberLine } from "./MemberLine";
 import type { PicksProps } from "./PickRow";
 
 const PLAIN_SOURCES = [

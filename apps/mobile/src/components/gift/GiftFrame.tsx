@@ -7,22 +7,25 @@ import type { Gift } from "@copita/validators/gift";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardFrame } from "@/components/Card";
+import { MemberButton } from "@/components/member/MemberLine";
 import { SpiritRow } from "@/components/spirit/SpiritRow";
 import { Caption, Text } from "@/components/Text";
+import { formatDay } from "@/lib/days";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
 import { layout, SPACE } from "@/styles/layout";
 
 interface GiftFrameProps {
   gift: Gift;
-  header: ReactNode;
+  /** Which of its two members heads the card. */
+  lead: "From" | "To";
   /** Stands under the message. */
   children: ReactNode;
 }
 
 export function GiftFrame({
-  gift: { spirit, bottle, message },
-  header,
+  gift: { giver, recipient, createdAt, spirit, bottle, message },
+  lead,
   children,
 }: GiftFrameProps): ReactElement {
   const unit = useAppSelector(selectUnit);
@@ -30,7 +33,11 @@ export function GiftFrame({
   return (
     <View style={styles.margins}>
       <CardFrame>
-        {header}
+        <MemberButton
+          lead={lead}
+          member={lead === "From" ? giver : recipient}
+          detail={formatDay(createdAt)}
+        />
         <SpiritRow spirit={spirit} aside={null}>
           {bottle ? (
             <Caption>{describeBottle(bottle, unit)}</Caption>

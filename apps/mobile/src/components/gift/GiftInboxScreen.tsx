@@ -9,8 +9,9 @@ import { Segments } from "@/components/Segments";
 import { MessageView } from "@/components/StatusViews";
 import { useWaitingGiftCount } from "@/hooks/gifts/use-waiting-gift-count";
 import { useGiftsInfiniteQuery } from "@/lib/api/gifts";
-import { SentGift, WaitingGift } from "./GiftCards";
 import { NotificationOffer } from "./NotificationOffer";
+import { SentGift } from "./SentGift";
+import { WaitingGift } from "./WaitingGift";
 
 const WHEN_EMPTY: Record<GiftBox, { title: string; message: string }> = {
   waiting: {

@@ -2,6 +2,7 @@ import { MAX_MEMBERS_FOUND } from "@copita/validators/gift";
 import type { MemberName } from "@copita/validators/user";
 import { type ReactElement, useState } from "react";
 import { CardFrame } from "@/components/Card";
+import { MemberButton } from "@/components/member/MemberLine";
 import { Page } from "@/components/Page";
 import { SearchBox } from "@/components/SearchBox";
 import { Loaded, MessageView, OfflineView } from "@/components/StatusViews";
@@ -10,7 +11,6 @@ import { useDebounced } from "@/hooks/use-debounced";
 import { useRecipientSearchQuery } from "@/lib/api/gift-recipients";
 import { useAppSelector } from "@/store/hooks";
 import { selectIsOnline } from "@/store/network";
-import { MemberButton } from "./MemberLine";
 
 interface MemberStepProps {
   onChoose: (member: MemberName) => void;

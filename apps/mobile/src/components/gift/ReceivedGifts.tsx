@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { CardFrame } from "@/components/Card";
 import { CountBadge } from "@/components/CountBadge";
+import { MemberButton } from "@/components/member/MemberLine";
 import { MenuRow } from "@/components/MenuRow";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { RowList } from "@/components/RowList";
@@ -18,7 +19,6 @@ import {
 } from "@/lib/api/gifts";
 import { formatDay } from "@/lib/days";
 import { layout } from "@/styles/layout";
-import { MemberButton } from "./MemberLine";
 
 type Row = GiftsByGiver | Gift;
 

@@ -9,6 +9,7 @@ import { CardFrame } from "@/components/Card";
 import { DiscardGuard } from "@/components/form/DiscardGuard";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { useTaskForm } from "@/components/form/use-task-form";
+import { MemberLine } from "@/components/member/MemberLine";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { Page } from "@/components/Page";
 import { Loaded } from "@/components/StatusViews";
@@ -21,7 +22,6 @@ import { selectCellarItem } from "@/store/cellar/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
 import { layout } from "@/styles/layout";
-import { MemberLine } from "./MemberLine";
 import { type BottleChoice, PickRow } from "./PickRow";
 
 interface SendStepProps {

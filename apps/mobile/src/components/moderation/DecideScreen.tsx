@@ -1,4 +1,3 @@
-import { printedBarcode } from "@copita/common/barcode";
 import type {
   QueuedSuggestion,
   SuggestionRuling,
@@ -7,14 +6,9 @@ import type { SpiritSummary } from "@copita/validators/spirit";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
-import { CardFrame } from "@/components/Card";
-import { MemberButton } from "@/components/gift/MemberLine";
 import { Page } from "@/components/Page";
 import { Question } from "@/components/Question";
-import { ReviewPhoto } from "@/components/review/ReviewPhoto";
-import { SpiritRow } from "@/components/spirit/SpiritRow";
 import { Loaded, MessageView } from "@/components/StatusViews";
-import { Text } from "@/components/Text";
 import { useNotice } from "@/contexts/notices";
 import { useAttempt } from "@/hooks/use-attempt";
 import {
@@ -24,6 +18,7 @@ import {
 import { ApprovalForm } from "./ApprovalForm";
 import { ModeratorScreen } from "./ModeratorScreen";
 import { RejectionSheet } from "./RejectionSheet";
+import { SuggestionEvidence } from "./SuggestionEvidence";
 import { TwinFinder } from "./TwinFinder";
 
 const CONFIRMATIONS: Record<SuggestionRuling["ruling"], string> = {
@@ -76,7 +71,7 @@ function Decision({
 
   return (
     <Page>
-      <Evidence suggestion={suggestion} />
+      <SuggestionEvidence suggestion={suggestion} />
       {kind === "barcode" && (
         <Button
           label="Approve"
@@ -121,25 +116,5 @@ function Decision({
         />
       )}
     </Page>
-  );
-}
-
-function Evidence({
-  suggestion: { author, spirit, barcode, photoUrl },
-}: {
-  suggestion: QueuedSuggestion;
-}): ReactElement {
-  return (
-    <>
-      <CardFrame>
-        <SpiritRow spirit={spirit} aside={null}>
-          {barcode && (
-            <Text variant="labelMedium">Barcode {printedBarcode(barcode)}</Text>
-          )}
-        </SpiritRow>
-        <MemberButton member={author} lead="From" />
-      </CardFrame>
-      {photoUrl && <ReviewPhoto photo={{ url: photoUrl }} />}
-    </>
   );
 }

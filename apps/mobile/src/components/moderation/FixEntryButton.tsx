@@ -2,7 +2,7 @@ import type { SpiritSummary } from "@copita/validators/spirit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
-import { useIsModerator } from "@/hooks/use-is-moderator";
+import { useIsModerator } from "@/hooks/account/use-is-moderator";
 
 export function FixEntryButton({
   spirit,

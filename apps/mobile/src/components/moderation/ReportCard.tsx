@@ -3,7 +3,7 @@ import type { ReportedCase } from "@copita/validators/moderation";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { CardFrame } from "@/components/Card";
-import { MemberButton } from "@/components/gift/MemberLine";
+import { MemberButton } from "@/components/member/MemberLine";
 import { ReviewOfSpirit } from "@/components/review/ReviewOfSpirit";
 import { REASON_LABELS } from "@/components/safety/reasons";
 import { formatDay } from "@/lib/days";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { CardFrame } from "@/components/Card";
+import { MemberWithAction } from "@/components/member/MemberWithAction";
 import { Page } from "@/components/Page";
-import { MemberWithAction } from "@/components/safety/MemberWithAction";
 import { Loaded, MessageView } from "@/components/StatusViews";
 import { Heading } from "@/components/Text";
 import {

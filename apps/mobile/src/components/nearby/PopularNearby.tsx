@@ -6,7 +6,7 @@ import {
 } from "@copita/validators/nearby";
 import type { Position } from "@copita/validators/position";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { CardFrame } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { OfflineBanner } from "@/components/OfflineBanner";
@@ -15,7 +15,7 @@ import { SpiritRow } from "@/components/spirit/SpiritRow";
 import { Loaded, MessageView } from "@/components/StatusViews";
 import { Caption, Heading } from "@/components/Text";
 import { useNearbyQuery } from "@/lib/api/nearby";
-import { layout, SPACE } from "@/styles/layout";
+import { layout } from "@/styles/layout";
 import { CountNearbyRow } from "./CountNearbyRow";
 import { NearbyMap } from "./NearbyMap";
 
@@ -73,7 +73,7 @@ export function PopularNearby({
 function PopularRow({ spirit }: { spirit: NearbySpirit }): ReactElement {
   return (
     <SpiritRow spirit={spirit}>
-      <View style={[layout.row, styles.tight]}>
+      <View style={layout.tightRow}>
         <Icon name="account-multiple" size={18} colour="primary" />
         <Caption style={layout.shrink}>
           {countOf(spirit.memberCount, "member")}
@@ -82,5 +82,3 @@ function PopularRow({ spirit }: { spirit: NearbySpirit }): ReactElement {
     </SpiritRow>
   );
 }
-
-const styles = StyleSheet.create({ tight: { gap: SPACE.xs } });

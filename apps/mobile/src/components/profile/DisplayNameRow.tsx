@@ -60,7 +60,7 @@ function NameForm({ displayName, onSaved }: NameFormProps): ReactElement {
             hint="Shown with your reviews and gifts."
             autoCapitalize="words"
             autoComplete="nickname"
-            returnKeyType="done"
+            enterKeyHint="done"
             onSubmitEditing={submission.submit}
           />
         )}

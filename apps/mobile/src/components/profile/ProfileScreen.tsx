@@ -10,7 +10,7 @@ import { MemberHeading } from "@/components/member/MemberHeading";
 import { MenuRow } from "@/components/MenuRow";
 import { Page } from "@/components/Page";
 import { TabScreen } from "@/components/Screen";
-import { useIsModerator } from "@/hooks/use-is-moderator";
+import { useIsModerator } from "@/hooks/account/use-is-moderator";
 import { summariseAroma } from "@/lib/aroma-words";
 import { selectUser } from "@/store/account/slice";
 import { refreshUser } from "@/store/account/thunks";

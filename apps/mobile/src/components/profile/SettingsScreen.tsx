@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Linking } from "react-native";
 import { AccountDataRows } from "@/components/account/AccountDataRows";
 import { CardFrame } from "@/components/Card";
 import { MenuRow } from "@/components/MenuRow";
@@ -11,8 +10,8 @@ import { SignOutRow } from "@/components/sync/SignOutRow";
 import { SyncRow } from "@/components/sync/SyncRow";
 import { TasteSharingRow } from "@/components/taste/TasteSharingRow";
 import { Caption, Heading } from "@/components/Text";
-import { useDevice } from "@/contexts/device";
 import { useAttempt } from "@/hooks/use-attempt";
+import { useServerPage } from "@/hooks/use-server-page";
 import { selectUser } from "@/store/account/slice";
 import { changeUser } from "@/store/account/thunks";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -69,10 +68,7 @@ export function SettingsScreen(): ReactElement | null {
 }
 
 function AboutRows(): ReactElement {
-  const { apiUrl } = useDevice();
-  const attempt = useAttempt();
-  const openPage = (path: string): Promise<void> =>
-    attempt(() => Linking.openURL(apiUrl + path));
+  const openPage = useServerPage();
 
   return (
     <>

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { useFieldContext } from "@/components/form/contexts";
+import { FramedPhoto } from "@/components/FramedPhoto";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useAppDispatch } from "@/store/hooks";
 import type { ReviewContent } from "@/store/reviews/content";
 import { chooseReviewPhoto } from "@/store/reviews/photos";
-import { ReviewPhoto } from "./ReviewPhoto";
 
 export function PhotoInput(): ReactElement {
   const dispatch = useAppDispatch();
@@ -30,7 +30,7 @@ export function PhotoInput(): ReactElement {
 
   return (
     <>
-      <ReviewPhoto photo={photo} />
+      <FramedPhoto label="The review's photo" {...photo} />
       <Button
         kind="plain"
         label="Remove photo"

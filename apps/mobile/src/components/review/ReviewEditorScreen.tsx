@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Screen } from "@/components/Screen";
 import { Loaded } from "@/components/StatusViews";
 import { useOwnReviews } from "@/hooks/reviews/use-own-reviews";
-import { useSpiritPage } from "@/hooks/reviews/use-spirit-page";
+import { useSpiritPage } from "@/hooks/use-spirit-page";
 import { useAppSelector } from "@/store/hooks";
 import { selectLatestWriting } from "@/store/reviews/selectors";
 import { ReviewForm } from "./ReviewForm";

@@ -3,12 +3,12 @@ import { NOTE_KINDS } from "@copita/validators/review";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { FramedPhoto } from "@/components/FramedPhoto";
 import { Tappable } from "@/components/Tappable";
 import { Caption, Text } from "@/components/Text";
 import { summariseAroma } from "@/lib/aroma-words";
 import type { ReviewContent } from "@/store/reviews/content";
 import { layout, SPACE, TOUCH_TARGET } from "@/styles/layout";
-import { ReviewPhoto } from "./ReviewPhoto";
 import { Stars } from "./Stars";
 
 export interface ReviewEntryProps {
@@ -75,7 +75,7 @@ function Verdict({ content }: { content: ReviewContent }): ReactElement {
           {content[kind]}
         </Text>
       ))}
-      <ReviewPhoto photo={content.photo} />
+      <FramedPhoto label="The review's photo" {...content.photo} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Screen } from "@/components/Screen";
 import { RatingSpread } from "@/components/spirit/RatingSpread";
 import { MessageView } from "@/components/StatusViews";
 import { Heading } from "@/components/Text";
-import { useSpiritPage } from "@/hooks/reviews/use-spirit-page";
+import { useSpiritPage } from "@/hooks/use-spirit-page";
 import { useSpiritReviewsInfiniteQuery } from "@/lib/api/reviews";
 import { layout } from "@/styles/layout";
 import { ReviewByMember } from "./ReviewByMember";

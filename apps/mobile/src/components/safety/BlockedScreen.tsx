@@ -1,11 +1,11 @@
 import type { MemberName } from "@copita/validators/user";
 import type { ReactElement } from "react";
 import { CardFrame } from "@/components/Card";
+import { MemberWithAction } from "@/components/member/MemberWithAction";
 import { Page } from "@/components/Page";
 import { Screen } from "@/components/Screen";
 import { Loaded, MessageView } from "@/components/StatusViews";
 import { useBlockedQuery, useSetBlockedMutation } from "@/lib/api/safety";
-import { MemberWithAction } from "./MemberWithAction";
 
 export function BlockedScreen(): ReactElement {
   const query = useBlockedQuery();

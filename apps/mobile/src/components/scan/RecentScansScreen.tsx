@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
-import { RowList } from "@/components/RowList";
+import { LoadedRows } from "@/components/LoadedRows";
 import { Screen } from "@/components/Screen";
 import { SpiritRow } from "@/components/spirit/SpiritRow";
-import { Loaded, MessageView } from "@/components/StatusViews";
+import { MessageView } from "@/components/StatusViews";
 import { Caption } from "@/components/Text";
 import { useRecentScansQuery } from "@/lib/api/scans";
 import { formatDay } from "@/lib/days";
@@ -14,32 +14,26 @@ export function RecentScansScreen(): ReactElement {
 
   return (
     <Screen title="Recent scans">
-      <Loaded query={query}>
-        {({ items }) => (
-          <RowList
-            data={items}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <SpiritRow spirit={item.spirit}>
-                <Caption>Scanned {formatDay(item.createdAt)}</Caption>
-              </SpiritRow>
-            )}
-            onRefresh={() => query.refetch().unwrap()}
-            ListEmptyComponent={
-              <MessageView
-                icon="line-scan"
-                title="No scans yet"
-                message="The bottles that you identify are listed here."
-              >
-                <Button
-                  label="Scan a bottle"
-                  onPress={() => router.navigate("/scan")}
-                />
-              </MessageView>
-            }
-          />
+      <LoadedRows
+        query={query}
+        renderItem={({ item }) => (
+          <SpiritRow spirit={item.spirit}>
+            <Caption>Scanned {formatDay(item.createdAt)}</Caption>
+          </SpiritRow>
         )}
-      </Loaded>
+        empty={
+          <MessageView
+            icon="line-scan"
+            title="No scans yet"
+            message="The bottles that you identify are listed here."
+          >
+            <Button
+              label="Scan a bottle"
+              onPress={() => router.navigate("/scan")}
+            />
+          </MessageView>
+        }
+      />
     </Screen>
   );
 }

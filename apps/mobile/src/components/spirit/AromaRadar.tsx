@@ -7,13 +7,12 @@ import {
   MAX_INTENSITY,
 } from "@copita/validators/aroma";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useTheme } from "react-native-paper";
-import Svg, { Line, Polygon, Text } from "react-native-svg";
-import { Caption } from "@/components/Text";
+import Svg, { Polygon, Text } from "react-native-svg";
 import { listAromas } from "@/lib/aroma-words";
 import { FONTS } from "@/styles/fonts";
-import { layout, SPACE } from "@/styles/layout";
+import { layout } from "@/styles/layout";
 
 const WIDTH = 280;
 const HEIGHT = 212;
@@ -23,7 +22,7 @@ const RINGS = [0, 1, 2, 3, 4, 5];
 const LABEL_SIZE = 14;
 // Words are wider than they are tall, so their centres lie on an ellipse.
 const LABEL_REACH = { x: RADIUS + 36, y: RADIUS + 17 };
-const TASTE_DASHES = "4 3";
+export const TASTE_DASHES = "4 3";
 
 interface AromaRadarProps {
   community: Aroma;
@@ -92,51 +91,6 @@ export function AromaRadar({
   );
 }
 
-export function RadarLegend({ taste }: { taste: Aroma }): ReactElement {
-  const { colors } = useTheme();
-
-  return (
-    <View aria-hidden style={[layout.wrappingRow, layout.shrink]}>
-      <LegendEntry label="Community" colour={colors.primary} />
-      {hasAroma(taste) && (
-        <LegendEntry
-          label="You"
-          colour={colors.onTertiaryContainer}
-          dashes={TASTE_DASHES}
-        />
-      )}
-    </View>
-  );
-}
-
-interface LegendEntryProps {
-  label: string;
-  colour: string;
-  dashes?: string;
-}
-
-function LegendEntry({
-  label,
-  colour,
-  dashes,
-}: LegendEntryProps): ReactElement {
-  return (
-    <View style={[layout.row, styles.legendEntry]}>
-      <Svg width={12} height={2}>
-        <Line
-          x2={12}
-          y1={1}
-          y2={1}
-          stroke={colour}
-          strokeWidth={2}
-          strokeDasharray={dashes}
-        />
-      </Svg>
-      <Caption>{label}</Caption>
-    </View>
-  );
-}
-
 /** The first family points straight up, and the rest follow clockwise. */
 function directionOf(family: AromaFamily): { x: number; y: number } {
   const angle =
@@ -157,5 +111,3 @@ function describe({ community, taste }: AromaRadarProps): string {
   if (!hasAroma(taste)) return aromas;
   return `${aromas} Your taste: ${listAromas(taste).join(", ")}.`;
 }
-
-const styles = StyleSheet.create({ legendEntry: { gap: SPACE.xs } });

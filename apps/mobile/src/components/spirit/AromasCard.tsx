@@ -8,7 +8,8 @@ import { Card } from "@/components/Card";
 import { Caption, Text } from "@/components/Text";
 import { selectTaste } from "@/store/account/slice";
 import { useAppSelector } from "@/store/hooks";
-import { AromaRadar, RadarLegend } from "./AromaRadar";
+import { AromaRadar } from "./AromaRadar";
+import { RadarLegend } from "./RadarLegend";
 
 export function AromasCard({
   spirit,

@@ -1,10 +1,10 @@
 import { countOf, formatCount } from "@copita/common/wording";
 import type { SpiritSummary } from "@copita/validators/spirit";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Caption } from "@/components/Text";
-import { SPACE } from "@/styles/layout";
+import { layout } from "@/styles/layout";
 
 export function AverageRating({
   spirit: { ratingAvg, ratingCount },
@@ -15,7 +15,7 @@ export function AverageRating({
 
   const average = ratingAvg.toFixed(1);
   return (
-    <View style={styles.rating}>
+    <View style={layout.tightRow}>
       <Icon name="star" size={18} colour="primary" />
       <Caption
         aria-label={`Rated ${average} in ${countOf(ratingCount, "review")}`}
@@ -25,7 +25,3 @@ export function AverageRating({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  rating: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-});

@@ -2,34 +2,23 @@ import { describeKind } from "@copita/common/styles";
 import { countOf } from "@copita/common/wording";
 import type { SpiritFacts } from "@copita/validators/spirit";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
-import { Text } from "@/components/Text";
-import { layout } from "@/styles/layout";
+import { FactLines } from "@/components/FactLines";
 import { describeOrigin } from "./origin";
 
 export function FactsCard({ spirit }: { spirit: SpiritFacts }): ReactElement {
   const { producer, abvPct, ageYears } = spirit;
-  const knownFacts = Object.entries({
+  const facts = {
     Type: describeKind(spirit),
     Producer: producer,
     Origin: describeOrigin(spirit),
-    ABV: abvPct && `${abvPct}%`,
-    Age: ageYears && countOf(ageYears, "year"),
-  }).filter(([, value]) => value);
+    ABV: abvPct ? `${abvPct}%` : null,
+    Age: ageYears ? countOf(ageYears, "year") : null,
+  };
 
   return (
     <Card title="Details">
-      {knownFacts.map(([name, value]) => (
-        <View key={name} accessible style={[layout.wrappingRow, styles.fact]}>
-          <Text colour="onSurfaceVariant">{name}</Text>
-          <Text style={layout.shrink}>{value}</Text>
-        </View>
-      ))}
+      <FactLines facts={facts} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  fact: { justifyContent: "space-between", rowGap: 0 },
-});

@@ -9,7 +9,7 @@ import { FixEntryButton } from "@/components/moderation/FixEntryButton";
 import { Page } from "@/components/Page";
 import { Loaded } from "@/components/StatusViews";
 import { Text } from "@/components/Text";
-import { useSpiritPage } from "@/hooks/reviews/use-spirit-page";
+import { useSpiritPage } from "@/hooks/use-spirit-page";
 import { layout, SPACE } from "@/styles/layout";
 import { AromasCard } from "./AromasCard";
 import { FactsCard } from "./FactsCard";

@@ -3,10 +3,10 @@ import type { Suggestion } from "@copita/validators/suggestion";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
-import { RowList } from "@/components/RowList";
+import { LoadedRows } from "@/components/LoadedRows";
 import { Screen } from "@/components/Screen";
 import { SpiritRow } from "@/components/spirit/SpiritRow";
-import { Loaded, MessageView } from "@/components/StatusViews";
+import { MessageView } from "@/components/StatusViews";
 import { Caption, Text } from "@/components/Text";
 import { useOwnSuggestionsQuery } from "@/lib/api/suggestions";
 import type { ColourRole } from "@/styles/palette";
@@ -26,28 +26,22 @@ export function MySuggestionsScreen(): ReactElement {
 
   return (
     <Screen title="My suggestions">
-      <Loaded query={query}>
-        {({ items }) => (
-          <RowList
-            data={items}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <OwnSuggestionRow suggestion={item} />}
-            onRefresh={() => query.refetch().unwrap()}
-            ListEmptyComponent={
-              <MessageView
-                icon="lightbulb-outline"
-                title="No suggestions yet"
-                message="Found a bottle that the catalog lacks? Tell us about it."
-              >
-                <Button
-                  label="Suggest new spirit"
-                  onPress={() => router.navigate("/suggest")}
-                />
-              </MessageView>
-            }
-          />
-        )}
-      </Loaded>
+      <LoadedRows
+        query={query}
+        renderItem={({ item }) => <OwnSuggestionRow suggestion={item} />}
+        empty={
+          <MessageView
+            icon="lightbulb-outline"
+            title="No suggestions yet"
+            message="Found a bottle that the catalog lacks? Tell us about it."
+          >
+            <Button
+              label="Suggest new spirit"
+              onPress={() => router.navigate("/suggest")}
+            />
+          </MessageView>
+        }
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { CellarItem } from "@copita/validators/cellar";
 import type { ScoresBySpirit } from "@copita/validators/gift";
 import { useMemo } from "react";
+import { canBeGiven } from "@/lib/cellar/actions";
 import { createFuzzySearch } from "@/lib/fuzzy-search";
 import { selectCellarItems } from "@/store/cellar/selectors";
 import { useAppSelector } from "@/store/hooks";
@@ -29,8 +30,4 @@ export function useGivableItems(
   }, [items, list, scores]);
 
   return search(text);
-}
-
-function canBeGiven({ state, isReserved, spirit }: CellarItem): boolean {
-  return state !== "finished" && !isReserved && spirit.status === "active";
 }

@@ -1,6 +1,7 @@
 import type { CellarImport, NewImport } from "@copita/validators/cellar-import";
 import { randomUUID } from "expo-crypto";
 import { useMemo, useState } from "react";
+import type { Submission } from "@/components/form/SubmitButton";
 import type { ImportDraft } from "@/contexts/import-draft";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useConfirmImportMutation } from "@/lib/api/cellar-imports";
@@ -10,15 +11,11 @@ import { selectCellarItems } from "@/store/cellar/selectors";
 import { refreshCellar } from "@/store/cellar/thunks";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
-export interface ImportConfirmation {
+export interface ImportConfirmation extends Submission {
   addedCount: number;
   ownedCount: number;
   addsOwnedAgain: boolean;
   setAddsOwnedAgain: (addsOwnedAgain: boolean) => void;
-  submit: () => void;
-  isBusy: boolean;
-  hasUnsavedEdits: boolean;
-  failure: string | undefined;
   /** The import, once the server has it. */
   saved: CellarImport | undefined;
 }

@@ -22,3 +22,8 @@ export function actionsFor(item: CellarItem): BottleAction[] {
     return ["pour", "level", "seal", "finish", "delete"];
   return ["pour", "level", "finish", "delete"];
 }
+
+/** Only its author can see a spirit that is not in the catalog, so it cannot be given. */
+export function canBeGiven({ state, isReserved, spirit }: CellarItem): boolean {
+  return state !== "finished" && !isReserved && spirit.status === "active";
+}

@@ -5,7 +5,7 @@ import {
   cellarItemSchema,
 } from "@copita/validators/cellar";
 import { z } from "zod";
-import { parseGrouped, parseVolume } from "./typed-amounts";
+import { parseGrouped, parseVolume } from "@/lib/typed-amounts";
 
 const detailsSchema = cellarItemSchema.pick({
   bottleMl: true,

@@ -2,26 +2,36 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
-import { ServerPhoto } from "@/components/ServerPhoto";
 import { useDevice } from "@/contexts/device";
-import type { ReviewContent } from "@/store/reviews/content";
+import type { LocalFile } from "@/lib/device/files";
 import { RADIUS } from "@/styles/layout";
+import { ServerPhoto } from "./ServerPhoto";
 
-export function ReviewPhoto({
-  photo,
-}: Pick<ReviewContent, "photo">): ReactElement | null {
+interface FramedPhotoProps {
+  label: string;
+  /** Kept on this phone, and not uploaded yet. */
+  file?: LocalFile;
+  url?: string;
+}
+
+/** A member's photo, whole and as wide as its parent. */
+export function FramedPhoto({
+  label,
+  file,
+  url,
+}: FramedPhotoProps): ReactElement | null {
   const { colors } = useTheme();
   const { files } = useDevice();
-  const file = photo.file && files.findKept(photo.file);
+  const kept = file && files.findKept(file);
   const props = {
     accessible: true,
-    accessibilityLabel: "The review's photo",
+    accessibilityLabel: label,
     contentFit: "contain" as const,
     style: [styles.photo, { backgroundColor: colors.surfaceVariant }],
   };
 
-  if (file) return <Image source={{ uri: file.uri }} {...props} />;
-  if (photo.url) return <ServerPhoto url={photo.url} {...props} />;
+  if (kept) return <Image source={{ uri: kept.uri }} {...props} />;
+  if (url) return <ServerPhoto url={url} {...props} />;
   return null;
 }
 

@@ -3,10 +3,10 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
-import { Avatar } from "@/components/member/Avatar";
 import { Tappable } from "@/components/Tappable";
 import { Caption, Text } from "@/components/Text";
 import { layout, SPACE } from "@/styles/layout";
+import { Avatar } from "./Avatar";
 
 interface MemberLineProps {
   /** Null for someone who has left. */

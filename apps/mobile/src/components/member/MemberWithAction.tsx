@@ -2,9 +2,9 @@ import type { MemberName } from "@copita/validators/user";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
-import { MemberLine } from "@/components/gift/MemberLine";
 import { useAttempt } from "@/hooks/use-attempt";
 import { layout, SPACE } from "@/styles/layout";
+import { MemberLine } from "./MemberLine";
 
 interface MemberWithActionProps {
   member: MemberName;
