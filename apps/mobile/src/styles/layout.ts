@@ -29,7 +29,6 @@ export const layout = StyleSheet.create({
     alignItems: "center",
     gap: SPACE.sm,
   },
-  stack: { gap: SPACE.md },
   page: { padding: SPACE.edge, gap: SPACE.md },
   /** Lets rows reach the edges of the card or sheet that holds them. */
   edgeToEdge: { marginHorizontal: -SPACE.edge },

@@ -33,7 +33,7 @@ function CodeForm({ onRedeemed }: { onRedeemed: () => void }): ReactElement {
         {(field) => (
           <field.TextInput
             label="Code"
-            hint="A promo, referral or trade-show code"
+            hint="A promo, referral or trade-show code."
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}

@@ -53,7 +53,7 @@ export function NewCodeScreen(): ReactElement {
             {(field) => (
               <field.TextInput
                 label="Code"
-                hint="Case, spaces and dashes do not count"
+                hint="Case, spaces and dashes do not count."
                 autoCapitalize="characters"
                 autoCorrect={false}
               />
@@ -63,7 +63,7 @@ export function NewCodeScreen(): ReactElement {
             {(field) => (
               <field.TextInput
                 label="Offer"
-                hint="Members see this on their profile"
+                hint="Members see this on their profile."
               />
             )}
           </form.AppField>

@@ -86,6 +86,7 @@ export function DayInput({
           label={label}
           date={picked}
           allowEditing={false}
+          startWeekOnMonday={!IS_MONTH_FIRST}
           startYear={1900}
           endYear={new Date().getFullYear() + 10}
           animationType={animation.scale === 0 ? "none" : "fade"}

@@ -44,9 +44,6 @@ export function PopularNearby({
               <OfflineBanner />
               <NearbyMap centre={position} markers={markers} />
               <View style={layout.page}>
-                <CardFrame>
-                  <CountNearbyRow />
-                </CardFrame>
                 <View>
                   <Heading>Popular around {cityName ?? "you"}</Heading>
                   <Caption>
@@ -56,6 +53,13 @@ export function PopularNearby({
                 </View>
               </View>
             </>
+          }
+          ListFooterComponent={
+            <View style={layout.page}>
+              <CardFrame>
+                <CountNearbyRow />
+              </CardFrame>
+            </View>
           }
           ListEmptyComponent={
             <MessageView
