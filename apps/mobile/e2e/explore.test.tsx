@@ -79,7 +79,7 @@ test("a search that finds nothing offers to suggest the spirit", async () => {
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Unheard Of");
 });
 
-test("applied filters narrow the list and are counted", async () => {
+test("applied filters narrow the list", async () => {
   await openExplore();
 
   await tap("Filters");
@@ -89,7 +89,17 @@ test("applied filters narrow the list and are counted", async () => {
   await tap("Show spirits");
 
   await expectListed(["Glen Test"]);
-  expect(screen.getByLabelText("Filters, 2 on")).toBeOnTheScreen();
+});
+
+test("applied filters are counted on their button", async () => {
+  await openExplore();
+
+  await tap("Filters");
+  await tap("18–24", "radio");
+  await tap("4+", "radio");
+  await tap("Show spirits");
+
+  expect(await screen.findByLabelText("Filters, 2 on")).toBeOnTheScreen();
 });
 
 test("closing the filters discards the draft", async () => {

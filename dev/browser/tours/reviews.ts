@@ -68,6 +68,7 @@ async function visitProfile({ page, tap, shoot }: Tour): Promise<void> {
     badges: "See all badges",
     lxr: /LXR to level/,
     "my-reviews": "My reviews",
+    "my-taste": /^My taste/,
   };
   for (const [name, button] of Object.entries(screens)) {
     await tap(button);

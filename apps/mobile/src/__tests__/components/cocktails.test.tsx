@@ -26,7 +26,7 @@ async function pantryOnServer() {
   return (await member.call("GET", "/pantry")).items;
 }
 
-test("Missing one leads with the purchase that unlocks the most, and names what each lacks", async () => {
+test("Missing one leads with the purchase that unlocks the most", async () => {
   await member.call("PATCH", "/pantry", {
     ingredient: "soda water",
     isStocked: true,
@@ -38,7 +38,14 @@ test("Missing one leads with the purchase that unlocks the most, and names what 
   expect(
     await screen.findByText("Sugar syrup would unlock 2 recipes"),
   ).toBeOnTheScreen();
-  expect(screen.getByText("Missing triple sec")).toBeOnTheScreen();
+});
+
+test("Missing one names what a recipe lacks", async () => {
+  await openApp(server, { member, path: "/cocktails" });
+
+  await tap("Missing one", "tab");
+
+  expect(await screen.findByText("Missing triple sec")).toBeOnTheScreen();
 });
 
 test("a search with a typo that finds nothing to make now leads on to all recipes", async () => {

@@ -81,14 +81,29 @@ test("the tap on a notification that starts the app opens the inbox", async () =
 });
 
 test("a double tap on a recipient goes on by one step", async () => {
-  await server.addMember({ displayName: "Noor" });
-  await openApp(server, { member: await server.addMember(), path: "/gift" });
-  await type("Search members", "noor");
+  await openApp(server, { member: giver, path: "/gift" });
+  await type("Search members", "mateo");
 
-  await doubleTap(/Noor/);
+  await doubleTap(/Mateo/);
   await tap("Back");
 
   expect(screen.getByLabelText("Search members")).toBeOnTheScreen();
+});
+
+test("Ideas offers popular bottles while too few have a score", async () => {
+  await server.fixture("addSpirit", { name: "Mezcal Test", type: "mezcal" });
+  await recipient.call("PATCH", "/me", {
+    shareTaste: true,
+    taste: { smoky: 5 },
+  });
+
+  await openApp(server, {
+    member: giver,
+    path: `/gift?toUserId=${recipient.id}`,
+  });
+
+  await screen.findByText("Popular in their style");
+  expect(screen.getByText("Mezcal Test")).toBeOnTheScreen();
 });
 
 test("cancelling a sent gift frees its bottle", async () => {

@@ -165,9 +165,8 @@ describe("the code manager", () => {
   });
 
   test("creates a trade-show code with its show", async () => {
-    const moderator = await server.addMember({ role: "moderator" });
     const year = new Date().getFullYear() + 2;
-    await openApp(server, { member: moderator, path: "/new-code" });
+    await openAsModerator("/new-code");
 
     await tap("Trade show", "radio");
     await type("Code", "stand 12");
