@@ -49,7 +49,7 @@ export function Screen({
   return (
     <View style={[layout.fill, { paddingTop: top }]}>
       <View style={styles.header}>
-        <BackButton />
+        <BackArrow />
         <Heading
           variant="headlineSmall"
           maxFontSizeMultiplier={TITLE_SCALE_LIMIT}
@@ -65,7 +65,7 @@ export function Screen({
   );
 }
 
-export function BackButton(): ReactElement {
+export function BackArrow(): ReactElement {
   // A screen that a link opened has nothing behind it.
   return (
     <IconButton

@@ -4,7 +4,7 @@ import { useTheme } from "react-native-paper";
 import { useChosenInView } from "@/hooks/use-chosen-in-view";
 import { TAB_LIST } from "@/lib/tab-list";
 import { layout, SPACE, TOUCH_TARGET } from "@/styles/layout";
-import { CountBadge } from "./CountBadge";
+import { Tally } from "./Tally";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
@@ -52,7 +52,7 @@ export function Segments<Value extends string>({
             >
               {label}
             </Text>
-            <CountBadge count={count} />
+            <Tally count={count} />
           </Tappable>
         ))}
       </ScrollView>

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { selectCellarItems } from "@/store/cellar/selectors";
 import {
   addBottle,
-  deleteBottle,
+  removeFromCellar,
   editBottle,
   logPour,
   refreshCellar,
@@ -26,7 +26,7 @@ const BOTTLE_STEPS = {
   level: (item, n) => editBottle(item, { remainingMl: n % item.bottleMl }),
   resize: (item, n) => editBottle(item, { bottleMl: 400 + n }),
   note: (item, n) => editBottle(item, { note: `Note ${n}` }),
-  delete: (item) => deleteBottle(item),
+  delete: (item) => removeFromCellar(item),
 };
 const OTHER_STEPS = ["add", "sync", "restart", "offline", "online"];
 

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FactLines } from "@/components/FactLines";
-import { formatPrice } from "@/lib/cellar/wording";
+import { formatPaid } from "@/lib/cellar/wording";
 import { formatDay } from "@/lib/days";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
@@ -16,7 +16,7 @@ export function BottleDetails({ item }: { item: CellarItem }): ReactElement {
   const facts = {
     "Bottle size": formatVolume(item.bottleMl, "ml"),
     "Pour size": formatVolume(item.pourMl, unit),
-    Price: item.price === null ? null : formatPrice(item.price),
+    Price: item.price === null ? null : formatPaid(item.price),
     "Purchase date": item.purchaseDate && formatDay(item.purchaseDate),
     Shelf: item.shelf,
     [arrival]: formatDay(item.addedAt),

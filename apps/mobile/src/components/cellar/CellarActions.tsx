@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { RoundAction } from "@/components/RoundAction";
 import { useNotice } from "@/contexts/notices";
 import { selectItemsOfSpirit } from "@/store/cellar/selectors";
-import { addBottle, deleteBottle, editBottle } from "@/store/cellar/thunks";
+import { addBottle, removeFromCellar, editBottle } from "@/store/cellar/thunks";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { DeleteQuestion } from "./DeleteQuestion";
 
@@ -31,7 +31,7 @@ export function CellarActions({
     const item = await dispatch(addBottle(spirit, list, bottleMl));
     showNotice(`Added to your ${list}.`, {
       label: "Undo",
-      onPress: () => dispatch(deleteBottle(item)),
+      onPress: () => dispatch(removeFromCellar(item)),
     });
   }
 

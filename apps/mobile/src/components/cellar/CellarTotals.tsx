@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { countFigure, FigureTiles } from "@/components/FigureTiles";
 import { Caption } from "@/components/Text";
 import type { BottleSegment } from "@/lib/cellar/arrange";
-import { formatPrice } from "@/lib/cellar/wording";
+import { formatPaid } from "@/lib/cellar/wording";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
 
@@ -40,7 +40,7 @@ function CollectionTiles({ items }: { items: CellarItem[] }): ReactElement {
     { label: "Open", value: formatCount(open.length) },
   ];
   if (spent > 0)
-    figures.push({ label: "Total price", value: formatPrice(spent) });
+    figures.push({ label: "Total price", value: formatPaid(spent) });
   return <FigureTiles figures={figures} />;
 }
 

@@ -1,7 +1,7 @@
 import type { CellarItem } from "@copita/validators/cellar";
 import type { ReactElement } from "react";
 import { Question } from "@/components/Question";
-import { deleteBottle } from "@/store/cellar/thunks";
+import { removeFromCellar } from "@/store/cellar/thunks";
 import { useAppDispatch } from "@/store/hooks";
 
 interface DeleteQuestionProps {
@@ -22,7 +22,7 @@ export function DeleteQuestion({
   function confirm(): void {
     onClose();
     onDeleted?.();
-    void dispatch(deleteBottle(item));
+    void dispatch(removeFromCellar(item));
   }
 
   return (

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { CountBadge } from "@/components/CountBadge";
 import { IconButton } from "@/components/IconButton";
 import { Sheet } from "@/components/Sheet";
+import { Tally } from "@/components/Tally";
 import { countFilters, type FilterChoices } from "./filter-choices";
 import { FiltersForm } from "./FiltersForm";
 
@@ -31,7 +31,7 @@ export function FiltersButton({
         onPress={() => setIsOpen(true)}
       />
       <View aria-hidden style={styles.badge}>
-        <CountBadge count={count} />
+        <Tally count={count} />
       </View>
       {isOpen && (
         <Sheet title="Filters" onClose={() => setIsOpen(false)}>

@@ -4,13 +4,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { CardFrame } from "@/components/Card";
-import { CountBadge } from "@/components/CountBadge";
 import { MemberButton } from "@/components/member/MemberLine";
 import { MenuRow } from "@/components/MenuRow";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { RowList } from "@/components/RowList";
 import { SpiritRow } from "@/components/spirit/SpiritRow";
 import { Loaded, MessageView } from "@/components/StatusViews";
+import { Tally } from "@/components/Tally";
 import { Caption } from "@/components/Text";
 import { useWaitingGiftCount } from "@/hooks/gifts/use-waiting-gift-count";
 import {
@@ -64,7 +64,7 @@ function GiftMenu(): ReactElement {
         <MenuRow
           icon="inbox-outline"
           label="Gift inbox"
-          aside={<CountBadge count={count} />}
+          aside={<Tally count={count} />}
           onPress={() => router.navigate("/gift-inbox")}
         />
         <MenuRow

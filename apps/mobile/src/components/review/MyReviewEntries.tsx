@@ -26,7 +26,7 @@ export function YourReview({ review }: { review: MyReview }): ReactElement {
       title={review.status === "draft" ? "Your draft" : "Your review"}
       caption={captionOf(review)}
       content={review.content}
-      action={<EditButton review={review} />}
+      action={<ReviseButton review={review} />}
     />
   );
 }
@@ -38,12 +38,12 @@ export function MyReviewRow({ review }: { review: MyReview }): ReactElement {
       spirit={review.spirit}
       caption={captionOf(review)}
       content={review.content}
-      action={<EditButton review={review} />}
+      action={<ReviseButton review={review} />}
     />
   );
 }
 
-function EditButton({
+function ReviseButton({
   review: { spirit },
 }: {
   review: MyReview;

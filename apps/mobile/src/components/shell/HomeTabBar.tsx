@@ -3,8 +3,8 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { CountBadge } from "@/components/CountBadge";
 import { Icon } from "@/components/Icon";
+import { Tally } from "@/components/Tally";
 import { Tappable } from "@/components/Tappable";
 import { Text } from "@/components/Text";
 import { useWaitingGiftCount } from "@/hooks/gifts/use-waiting-gift-count";
@@ -94,7 +94,7 @@ function TabButton({
         ]}
       >
         <Icon name={icon} colour={ink} />
-        <CountBadge count={gifts} style={styles.count} />
+        <Tally count={gifts} style={styles.count} />
       </View>
       <Text
         variant={isOpen ? "labelMedium" : "bodyMedium"}

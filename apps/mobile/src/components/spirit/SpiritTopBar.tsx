@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScanDoubt } from "@/components/scan/ScanDoubt";
-import { BackButton } from "@/components/Screen";
+import { BackArrow } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { layout, SPACE, TITLE_SCALE_LIMIT } from "@/styles/layout";
 
@@ -28,7 +28,7 @@ export function SpiritTopBar({
         { paddingTop: top + SPACE.xs, backgroundColor: colors.surfaceVariant },
       ]}
     >
-      <BackButton />
+      <BackArrow />
       <Text
         aria-hidden
         variant="titleLarge"

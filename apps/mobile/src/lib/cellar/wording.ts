@@ -10,7 +10,7 @@ import type { CellarItem } from "@copita/validators/cellar";
 // A price is the member's own note, in whichever currency they paid.
 const PRICE_FORMAT = new Intl.NumberFormat("en", { minimumFractionDigits: 2 });
 
-export function formatPrice(price: number): string {
+export function formatPaid(price: number): string {
   return PRICE_FORMAT.format(price);
 }
 

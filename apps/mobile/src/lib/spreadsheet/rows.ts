@@ -71,7 +71,7 @@ export function chosenEntries(
   });
 }
 
-interface BottleCounts {
+interface NewAndOwned {
   newCount: number;
   /** Bottles that the collection has already. */
   ownedCount: number;
@@ -80,7 +80,7 @@ interface BottleCounts {
 export function countBottles(
   entries: ChosenEntry[],
   cellar: Bottle[],
-): BottleCounts {
+): NewAndOwned {
   const rows = entries.map((entry) => ({
     ...entry,
     spiritId: entry.spiritId ?? privateSpiritKey(entry.name),

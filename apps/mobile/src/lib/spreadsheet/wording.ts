@@ -1,6 +1,6 @@
 import { formatVolume, type VolumeUnit } from "@copita/common/volume";
 import type { ColumnRole, Entry } from "@copita/validators/cellar-import";
-import { formatPrice } from "@/lib/cellar/wording";
+import { formatPaid } from "@/lib/cellar/wording";
 import { formatDay } from "@/lib/days";
 
 export const ROLE_LABELS: Record<ColumnRole, string> = {
@@ -30,7 +30,7 @@ export function describeEntry(entry: Entry, unit: VolumeUnit): string {
   const count = quantity > 1 ? `${quantity} × ` : "";
   const contents = `${count}${formatVolume(bottleMl, unit)} · ${describeCondition(entry, unit)}`;
   const purchase = [
-    price !== null && `Paid ${formatPrice(price)}`,
+    price !== null && `Paid ${formatPaid(price)}`,
     purchaseDate && formatDay(purchaseDate),
   ].filter(Boolean);
   return purchase.length > 0

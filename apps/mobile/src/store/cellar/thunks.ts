@@ -100,7 +100,7 @@ function describeEdit(name: string, changes: CellarChanges): string {
   return `Edit the details of ${name}`;
 }
 
-export function deleteBottle({ id, spirit, list }: CellarItem): AppThunk {
+export function removeFromCellar({ id, spirit, list }: CellarItem): AppThunk {
   return queueWrite({
     label: `Delete ${spirit.name} from your ${list}`,
     request: { method: "DELETE", url: `/cellar/${id}` },

@@ -1,1 +1,1 @@
-export { EditBottleScreen as default } from "@/components/cellar/EditBottleScreen";
+export { BottleDetailsScreen as default } from "@/components/cellar/BottleDetailsScreen";

@@ -4,15 +4,12 @@ import { useTheme } from "react-native-paper";
 import { layout, RADIUS, SPACE } from "@/styles/layout";
 import { Text } from "./Text";
 
-interface CountBadgeProps {
+interface TallyProps {
   count: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function CountBadge({
-  count,
-  style,
-}: CountBadgeProps): ReactElement | null {
+export function Tally({ count, style }: TallyProps): ReactElement | null {
   const { colors } = useTheme();
   if (count === 0) return null;
 

@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnit } from "@/store/settings";
 import { RoutedBottle } from "./RoutedBottle";
 
-export function EditBottleScreen(): ReactElement {
+export function BottleDetailsScreen(): ReactElement {
   return (
     <Screen title="Edit details">
       <RoutedBottle>{(item) => <DetailsForm item={item} />}</RoutedBottle>
