@@ -80,6 +80,22 @@ test("the tap on a notification that starts the app opens the inbox", async () =
   expect(await screen.findByText(/From Isla/)).toBeOnTheScreen();
 });
 
+test("the tap on a notification during an editor opens no second set of tabs", async () => {
+  await offerBottle();
+  const { push } = await openApp(server, {
+    member: recipient,
+    path: "/profile",
+  });
+  await tap(/My taste/);
+
+  await act(async () => push.notifier.tap("waiting"));
+
+  await screen.findByText(/From Isla/);
+  expect(
+    screen.getAllByText("Cocktails", { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});
+
 test("a double tap on a recipient goes on by one step", async () => {
   await openApp(server, { member: giver, path: "/gift" });
   await type("Search members", "mateo");

@@ -1,6 +1,4 @@
-import type { GiftBox } from "@copita/validators/gift";
 import type { PushMessage } from "@copita/validators/push";
-import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { useDevice } from "@/contexts/device";
 import { useNotice } from "@/contexts/notices";
@@ -11,12 +9,14 @@ import { refreshCellar } from "@/store/cellar/thunks";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectIsOnline } from "@/store/network";
 import { selectToken } from "@/store/session/slice";
+import { useOpenInbox } from "./use-open-inbox";
 
 /** Hears of gifts by push while the app is open, and catches up on each return to it. */
 export function useGiftsSync(): void {
   const dispatch = useAppDispatch();
   const showNotice = useNotice();
   const { push } = useDevice();
+  const openInbox = useOpenInbox();
   const token = useAppSelector(selectToken);
   const isOnline = useAppSelector(selectIsOnline);
 
@@ -37,12 +37,8 @@ export function useGiftsSync(): void {
 
   useOnResume(async () => dispatch(baseApi.util.invalidateTags(["Gifts"])));
   useEffect(() => push.onReceive((message) => void onPush(message)), [push]);
-  useEffect(() => push.notifier.onTap(openInbox), [push]);
+  useEffect(() => push.notifier.onTap(openInbox), [push, openInbox]);
   useEffect(() => {
     if (token && isOnline) return push.register(token);
   }, [push, token, isOnline]);
-}
-
-function openInbox(box: GiftBox): void {
-  router.navigate({ pathname: "/gift-inbox", params: { box } });
 }
