@@ -70,7 +70,7 @@ describe("the Cellar", () => {
 
     await open("/cellar");
 
-    await expectText("1,234.50");
+    await expectText("Your prices add up to 1,234.50.");
   });
 
   test("sorts by name", async () => {
@@ -197,7 +197,7 @@ describe("a bottle's screen", () => {
   test("offers no change to a bottle that is reserved for a gift", async () => {
     await open(`/bottle/${(await own("Glen Test", {}, "addReservedItem")).id}`);
 
-    await expectText(/^Reserved for a gift\./);
+    await expectText("Reserved for a gift that awaits an answer.");
     expect(
       screen.queryByRole("button", { name: /pour|level|Delete|Give/ }),
     ).toBeNull();

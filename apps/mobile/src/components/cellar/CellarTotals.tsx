@@ -21,7 +21,7 @@ export function CellarTotals({
 }: CellarTotalsProps): ReactElement {
   const unit = useAppSelector(selectUnit);
 
-  if (segment === "collection") return <CollectionTiles items={items} />;
+  if (segment === "collection") return <CollectionTotals items={items} />;
   return (
     <Caption>
       {segment === "open"
@@ -31,17 +31,23 @@ export function CellarTotals({
   );
 }
 
-function CollectionTiles({ items }: { items: CellarItem[] }): ReactElement {
+function CollectionTotals({ items }: { items: CellarItem[] }): ReactElement {
   const open = items.filter(({ state }) => state === "open");
   const spent = items.reduce((sum, { price }) => sum + (price ?? 0), 0);
 
-  const figures = [
-    countFigure(items.length, "Bottle"),
-    { label: "Open", value: formatCount(open.length) },
-  ];
-  if (spent > 0)
-    figures.push({ label: "Total price", value: formatPaid(spent) });
-  return <FigureTiles figures={figures} />;
+  return (
+    <>
+      <FigureTiles
+        figures={[
+          countFigure(items.length, "Bottle"),
+          { label: "Open", value: formatCount(open.length) },
+        ]}
+      />
+      {spent > 0 && (
+        <Caption>Your prices add up to {formatPaid(spent)}.</Caption>
+      )}
+    </>
+  );
 }
 
 function describeOpen(items: CellarItem[], unit: VolumeUnit): string {
