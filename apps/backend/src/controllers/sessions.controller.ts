@@ -37,15 +37,19 @@ export async function findCallers(
   tokens: readonly string[],
 ): Promise<(Caller | undefined)[]> {
   const hashes = tokens.map(hashOf);
-  // The inner SELECT hides how many hashes there are, or PostgreSQL would plan this afresh for each request.
+  // Every request runs this, so its plan is pinned. The SELECT around $1 hides how many hashes
+  // there are, which lets one plan serve all, and the LIMIT makes that plan a look-up for each hash.
   const { rows } = await pool.query<Caller & { needsRenewal: boolean }>({
     name: "find-callers",
     text: `
-      SELECT users.id, users.role, sessions."tokenHash",
-        sessions."expiresAt" - $2::timestamptz < '${SESSION_LIFETIME_DAYS - 1} days' AS "needsRenewal"
-      FROM sessions JOIN users ON users.id = sessions."userId"
-      WHERE sessions."tokenHash" = ANY ((SELECT $1::text[])::text[]) AND sessions."expiresAt" > $2
-        AND users."suspendedAt" IS NULL AND users."deletionRequestedAt" IS NULL`,
+      SELECT callers.* FROM unnest((SELECT $1::text[])) AS offered, LATERAL (
+        SELECT users.id, users.role, sessions."tokenHash",
+          sessions."expiresAt" - $2::timestamptz < '${SESSION_LIFETIME_DAYS - 1} days' AS "needsRenewal"
+        FROM sessions JOIN users ON users.id = sessions."userId"
+        WHERE sessions."tokenHash" = offered AND sessions."expiresAt" > $2
+          AND users."suspendedAt" IS NULL AND users."deletionRequestedAt" IS NULL
+        LIMIT 1
+      ) AS callers`,
     values: [hashes, now().toISOString()],
   });
   for (const caller of rows)
