@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   button: {
     justifyContent: "center",
     minHeight: TOUCH_TARGET,
+    maxWidth: "100%",
     paddingHorizontal: SPACE.edge,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.pill,
