@@ -209,7 +209,7 @@ Oro de Lidia Tequila Añejo | Oro de Lindia Tequila Añejo
 Oro de Lidia Tequila Blanco | Oro de Lindia Tequila Blanco
 Oro de Lidia Tequila Reposado | Oro de Lindia Tequila Reposado
 Orphan Barrel Barterhouse 20 Year Old | Barterhouse 20 Year Old
-Orphan Barrel Entrapment 25 Year Old | Empire Gin
+Orphan Barrel Entrapment 25 Year Old | Entrapment 25 Year Old
 Orphan Barrel Fanged Pursuit 17 Year Old | Fanged Pursuit Orphan Barrel 17 Year Old
 Orphan Barrel Forged Oak | Forged Oak
 Orphan Barrel Lost Prophet 22 Year Old | Lost Prophet 22 Year Old
