@@ -71,6 +71,15 @@ describe("a suggestion", () => {
     });
   });
 
+  test("asks before the moderator's edits are left behind", async () => {
+    await type("Name", "Ben Example");
+    await tap("Back");
+
+    expect(
+      await screen.findByRole("button", { name: "Keep editing" }),
+    ).toBeOnTheScreen();
+  });
+
   test("is rejected with a reason", async () => {
     await tap("Reject");
     await type("Reason", "This is a wine.");

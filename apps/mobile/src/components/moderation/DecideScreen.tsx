@@ -59,7 +59,8 @@ function Decision({
   const { id, kind, spirit, twins } = suggestion;
   const attempt = useAttempt();
   const showNotice = useNotice();
-  const [ruleOnSuggestion, { isLoading }] = useRuleOnSuggestionMutation();
+  const [ruleOnSuggestion, { isLoading, isSuccess }] =
+    useRuleOnSuggestionMutation();
   const [twin, setTwin] = useState<SpiritSummary | null>(null);
   const [isRejecting, setIsRejecting] = useState(false);
 
@@ -87,6 +88,7 @@ function Decision({
       />
       {kind === "spirit" && (
         <ApprovalForm
+          isUndecided={!isLoading && !isSuccess}
           spirit={spirit}
           onApprove={(facts) => rule({ ruling: "approve", facts })}
         />
