@@ -6,6 +6,9 @@ import type { ReadLabel } from "./label-reading";
 export const SCANS_PER_WORKER = 8;
 const RETRY_AFTER_SECONDS = 3;
 
+/** Workers yield a busy core to other requests. Only Linux is asked: macOS would slow the whole server. */
+const WORKER_NICENESS = process.platform === "linux" ? 5 : 0;
+
 interface PoolOptions {
   workerFile: URL;
   workers: number;
@@ -37,6 +40,7 @@ export function startReaderPool({
     execArgv: workerFile.pathname.endsWith(".ts") ? ["--import", "tsx"] : [],
     minThreads: workers,
     maxThreads: workers,
+    niceIncrement: WORKER_NICENESS,
     stricterFIFO: true,
   });
   // Piscina replaces a worker that crashes. If it was idle, the pool also emits "error",
