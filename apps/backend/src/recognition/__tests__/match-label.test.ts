@@ -1,6 +1,7 @@
 import { sureCandidate } from "@copita/common/candidates";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { wordsInLine } from "../matching/line-words";
 import { matchLabel } from "../matching/match-label";
 import { sum } from "../matching/sum";
 import { indexOf, type TestSpirit } from "./catalog";
@@ -144,6 +145,21 @@ test("a famous bottle that barely fits does not hide one that fits well", async 
   expect((await scan(spirits, ["KILBRANNAN", ["ORA", 15]])).offered).toContain(
     "Kilbrannan Harbour",
   );
+});
+
+test("a faint match is offered only if the label names a kind of spirit", async () => {
+  const spirits = ["Kilbrannan Harbour Light Reserve"];
+
+  expect((await scan(spirits, ["KILBRANNAN"])).offered).toEqual([]);
+  expect((await scan(spirits, ["KILBRANNAN", ["WHISKY", 15]])).offered).toEqual(
+    spirits,
+  );
+});
+
+test("a number counts in full, however few names hold it", async () => {
+  const index = await indexOf(["Kilbrannan 46"]);
+
+  expect(wordsInLine(index, "46").get("46")).toBe(1);
 });
 
 test("an unknown brand matches nothing, though its other words are known", async () => {

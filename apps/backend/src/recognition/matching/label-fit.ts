@@ -56,17 +56,21 @@ function unseenCost(word: string, clues: Clues): number {
   );
 }
 
+export function printsAny(clues: Clues, words: string[]): boolean {
+  return words.some(
+    (word) => (clues.get(word)?.certainty ?? 0) >= PLAINLY_PRINTED,
+  );
+}
+
 function kindClashWith(clues: Clues): (entry: Entry) => number {
-  const isPrinted = (word: string): boolean =>
-    (clues.get(word)?.certainty ?? 0) >= PLAINLY_PRINTED;
-  if (OTHER_KINDS.some(isPrinted) && !SPIRIT_KINDS.some(isPrinted))
+  if (printsAny(clues, OTHER_KINDS) && !printsAny(clues, SPIRIT_KINDS))
     return () => NOT_A_SPIRIT_COST;
 
-  const stated = RIVAL_KINDS.filter((rivals) => rivals.some(isPrinted));
+  const stated = RIVAL_KINDS.filter((rivals) => printsAny(clues, rivals));
   return (entry) => {
     const clashes = stated
       .map((rivals) => rivals.filter((kind) => hasWord(entry, kind)))
-      .some((ownKinds) => ownKinds.length > 0 && !ownKinds.some(isPrinted));
+      .some((ownKinds) => ownKinds.length > 0 && !printsAny(clues, ownKinds));
     return clashes ? WRONG_KIND_COST : 0;
   };
 }

@@ -20,7 +20,7 @@ const SLIP_COST = 4;
 /** It loses about one space in five. */
 const MISSING_SPACE_COST = 1;
 
-/** In place of rarity, for words that any label carries. */
+/** In place of rarity, for words that any label carries, and for numbers, which are never guessed. */
 const COMMON_WORD_COST = 3;
 
 /** A word is ruled out when every reading with it costs this much more than the cheapest. */
@@ -96,7 +96,9 @@ function piecesOf(index: CatalogIndex, spellings: string[]): Piece[] {
 }
 
 function wordCost(index: CatalogIndex, word: string): number {
-  return isOnAnyLabel(word) ? COMMON_WORD_COST : index.rarity(word);
+  return isOnAnyLabel(word) || isNumber(word)
+    ? COMMON_WORD_COST
+    : index.rarity(word);
 }
 
 /** For each count of letters from the line's start, the cost of the cheapest way to read them. */

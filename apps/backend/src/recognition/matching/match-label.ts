@@ -8,21 +8,30 @@ import {
   hasWord,
 } from "./catalog-index";
 import { type Clues, cluesIn } from "./label-clues";
-import { fitEntries, type LabelFit, PLAINLY_PRINTED } from "./label-fit";
+import {
+  fitEntries,
+  type LabelFit,
+  PLAINLY_PRINTED,
+  printsAny,
+} from "./label-fit";
 import { sum } from "./sum";
+import { SPIRIT_KINDS } from "./word-lists";
 import { isOnAnyLabel } from "./words";
 
 /** More than the largest brand has. It keeps the work level as the catalog grows. */
 const MAX_ENTRIES_COMPARED = 400;
 
 /** People mostly scan well-known bottles. Being one is worth about one rare word. */
-const FAME_WORTH = 6;
+const FAME_WORTH = 5;
 
 /** Stray words gather less support than this, and a brand alone gathers more. */
 const MIN_MATCH_STRENGTH = 7.5;
 
 /** Once there is a match, weaker fits are worth showing too, but not those on one common word. */
 const MIN_RUNNER_UP_STRENGTH = 6.5;
+
+/** A label that says "gin" or "whisky" is no stray text, so a fit this much weaker is worth showing. */
+const LEEWAY_FOR_A_SPIRIT = 1.5;
 
 /** Fame and doubt choose within a range. Only this share of them decides if there is a match at all. */
 const RANKING_SHARE = 0.5;
@@ -48,9 +57,11 @@ export function matchLabel(
   const ranked = fitEntries(likelyEntries(index, clues), clues)
     .sort((a, b) => scoreOf(b) - scoreOf(a))
     .slice(0, MAX_CANDIDATES);
+  const leeway = printsAny(clues, SPIRIT_KINDS) ? LEEWAY_FOR_A_SPIRIT : 0;
+  const reaching = (strength: number): LabelFit[] =>
+    ranked.filter((fit) => strengthOf(fit) + leeway >= strength);
   const [best] = ranked;
-  if (!best || Math.max(...ranked.map(strengthOf)) < MIN_MATCH_STRENGTH)
-    return [];
+  if (!best || reaching(MIN_MATCH_STRENGTH).length === 0) return [];
 
   // The candidates share the confidence with two more answers: nothing, and a bottle that we lack.
   const scores = [
@@ -61,12 +72,10 @@ export function matchLabel(
   const oddsOf = (score: number): number =>
     Math.exp((score - scoreOf(best)) / SCORE_PER_ODDS);
   const allOdds = sum(scores.map(oddsOf));
-  return ranked
-    .filter((fit) => strengthOf(fit) >= MIN_RUNNER_UP_STRENGTH)
-    .map((fit) => ({
-      spiritId: fit.entry.id,
-      confidence: oddsOf(scoreOf(fit)) / allOdds,
-    }));
+  return reaching(MIN_RUNNER_UP_STRENGTH).map((fit) => ({
+    spiritId: fit.entry.id,
+    confidence: oddsOf(scoreOf(fit)) / allOdds,
+  }));
 }
 
 function likelyEntries(index: CatalogIndex, clues: Clues): Entry[] {
