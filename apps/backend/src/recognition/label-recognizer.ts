@@ -1,5 +1,4 @@
 import { extname } from "node:path";
-import { sureCandidate } from "@copita/common/candidates";
 import sharp from "sharp";
 import type { CatalogMatcher } from "./catalog-matcher";
 import {
@@ -15,6 +14,9 @@ import type { Recognition, Recognizer } from "./recognizer";
 /** Several times what the last scan in a full pool needs. */
 const TIME_LIMIT_MS = 20_000;
 const STUCK_AFTER_MS = 120_000;
+
+/** More than it takes to open a page, since a glance skips the smaller words that set a sibling apart. */
+const SURE_AT_A_GLANCE = 0.9;
 
 /** About a brand and a kind of spirit. With fewer, a better photo is likely to help. */
 const ENOUGH_LETTERS = 12;
@@ -61,7 +63,8 @@ async function recognize(
 ): Promise<Recognition> {
   const glance = await read({ jpeg });
   const atAGlance = await interpret(matcher, glance);
-  if (sureCandidate(atAGlance.matches)) return atAGlance;
+  const [best] = atAGlance.matches;
+  if (best && best.confidence >= SURE_AT_A_GLANCE) return atAGlance;
   return interpret(matcher, await read({ jpeg, glance }));
 }
 
