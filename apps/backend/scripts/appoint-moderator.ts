@@ -1,6 +1,6 @@
 import { parseArgs } from "node:util";
 import { z } from "zod";
-import { setRole } from "@/controllers/roles.controller";
+import { setRole } from "@/controllers/accounts/roles.controller";
 import { connect } from "@/schema/connection";
 import { databaseUrlSchema } from "@/settings/fields";
 import { readSettings } from "@/settings/read-settings";

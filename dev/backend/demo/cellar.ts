@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { CellarChanges } from "@copita/validators/cellar";
 import { subDays } from "date-fns/subDays";
-import { addItem, editItem } from "@/controllers/cellar.controller";
-import { logPour } from "@/controllers/pours.controller";
+import { addItem, editItem } from "@/controllers/cellar/cellar.controller";
+import { logPour } from "@/controllers/cellar/pours.controller";
 import type { Services } from "@/services";
 import type { DemoMembers } from "./members";
 

@@ -3,8 +3,8 @@ import type { Ingredient } from "@copita/common/cocktails/shelves";
 import type { Position } from "@copita/validators/position";
 import type { SpiritType } from "@copita/validators/spirit";
 import type { User } from "@copita/validators/user";
-import { changePantry } from "@/controllers/cocktails.controller";
-import { recordSighting } from "@/controllers/sightings.controller";
+import { changePantry } from "@/controllers/cocktails/cocktails.controller";
+import { recordSighting } from "@/controllers/nearby/sightings.controller";
 import type { Services } from "@/services";
 import type { DemoMembers } from "./members";
 

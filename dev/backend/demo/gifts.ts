@@ -3,10 +3,10 @@ import type { GiftState } from "@copita/validators/gift";
 import type { SpiritType } from "@copita/validators/spirit";
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
-import { createCode } from "@/controllers/code-manager.controller";
-import { redeemCode } from "@/controllers/codes.controller";
-import { settleGift } from "@/controllers/gift-answers.controller";
-import { sendGift } from "@/controllers/gift-sending.controller";
+import { createCode } from "@/controllers/codes/code-manager.controller";
+import { redeemCode } from "@/controllers/codes/codes.controller";
+import { settleGift } from "@/controllers/gifts/gift-answers.controller";
+import { sendGift } from "@/controllers/gifts/gift-sending.controller";
 import type { Services } from "@/services";
 import type { DemoMembers } from "./members";
 

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { deleteAccount } from "@/controllers/deletion.controller";
+import { deleteAccount } from "@/controllers/accounts/deletion.controller";
 import { eraseMember } from "@/jobs/erasure";
 import type { Db } from "@/schema/tables";
 import type { Services } from "@/services";

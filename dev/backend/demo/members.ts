@@ -6,7 +6,7 @@ import {
   insertUser,
   type NewUser,
   readUser,
-} from "@/controllers/users.controller";
+} from "@/controllers/accounts/users.controller";
 import type { Services } from "@/services";
 import { MEMBER_LOGIN, MODERATOR_LOGIN } from "./logins";
 

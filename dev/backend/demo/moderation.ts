@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { reportReview } from "@/controllers/review-reports.controller";
-import { postReview } from "@/controllers/reviews.controller";
-import { reportMember } from "@/controllers/safety.controller";
+import { reportReview } from "@/controllers/reviews/review-reports.controller";
+import { postReview } from "@/controllers/reviews/reviews.controller";
+import { reportMember } from "@/controllers/members/safety.controller";
 import {
   suggestBarcode,
   suggestSpirit,
-} from "@/controllers/suggestions.controller";
+} from "@/controllers/scanning/suggestions.controller";
 import type { Services } from "@/services";
 import type { DemoMembers } from "./members";
 

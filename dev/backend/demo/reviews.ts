@@ -1,6 +1,6 @@
 import type { User } from "@copita/validators/user";
 import { subHours } from "date-fns/subHours";
-import { postReview } from "@/controllers/reviews.controller";
+import { postReview } from "@/controllers/reviews/reviews.controller";
 import type { Services } from "@/services";
 import { makeUpReview } from "./made-up-review";
 import type { DemoMembers } from "./members";

@@ -1,5 +1,5 @@
 import type { ServerResponse } from "node:http";
-import type { Caller } from "@/controllers/sessions.controller";
+import type { Caller } from "@/controllers/accounts/sessions.controller";
 
 export interface RequestContext {
   Bindings: {

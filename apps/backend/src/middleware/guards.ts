@@ -1,6 +1,6 @@
 import DataLoader from "dataloader";
 import type { MiddlewareHandler } from "hono";
-import { findCallers } from "@/controllers/sessions.controller";
+import { findCallers } from "@/controllers/accounts/sessions.controller";
 import { Refusal } from "@/errors";
 import type { Services } from "@/services";
 import type { RequestContext } from "./context";

@@ -4,8 +4,8 @@ import {
   departedUserSchema,
 } from "@copita/validators/account";
 import { createRoute } from "@hono/zod-openapi";
-import { deleteAccount } from "@/controllers/deletion.controller";
-import { exportMemberData } from "@/controllers/export.controller";
+import { deleteAccount } from "@/controllers/accounts/deletion.controller";
+import { exportMemberData } from "@/controllers/accounts/export.controller";
 import { answers } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

@@ -5,9 +5,9 @@ import {
   verifyRequestSchema,
 } from "@copita/validators/auth";
 import { createRoute } from "@hono/zod-openapi";
-import { readDrinkingAges } from "@/controllers/drinking-ages.controller";
-import { sendSignInCode } from "@/controllers/sign-in-codes.controller";
-import { signIn } from "@/controllers/sign-in.controller";
+import { readDrinkingAges } from "@/controllers/accounts/drinking-ages.controller";
+import { sendSignInCode } from "@/controllers/accounts/sign-in-codes.controller";
+import { signIn } from "@/controllers/accounts/sign-in.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

@@ -7,12 +7,12 @@ import {
 } from "@copita/validators/moderation";
 import { listOf } from "@copita/validators/page";
 import { createRoute } from "@hono/zod-openapi";
-import { fixSpirit } from "@/controllers/catalog-fixes.controller";
-import { mergeSpirits } from "@/controllers/merging.controller";
+import { fixSpirit } from "@/controllers/moderation/catalog-fixes.controller";
+import { mergeSpirits } from "@/controllers/moderation/merging.controller";
 import {
   listQueuedSuggestions,
   ruleOnSuggestion,
-} from "@/controllers/suggestion-queue.controller";
+} from "@/controllers/moderation/suggestion-queue.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

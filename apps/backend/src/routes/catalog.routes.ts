@@ -9,8 +9,8 @@ import { createRoute } from "@hono/zod-openapi";
 import {
   createCategoryLister,
   listOrigins,
-} from "@/controllers/categories.controller";
-import { listSpirits } from "@/controllers/search.controller";
+} from "@/controllers/catalog/categories.controller";
+import { listSpirits } from "@/controllers/catalog/search.controller";
 import { answers } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

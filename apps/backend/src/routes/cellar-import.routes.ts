@@ -9,12 +9,12 @@ import { idParamsSchema } from "@copita/validators/fields";
 import { listOf } from "@copita/validators/page";
 import { createRoute, z } from "@hono/zod-openapi";
 import { compress } from "hono/compress";
-import { previewImport } from "@/controllers/import-preview.controller";
+import { previewImport } from "@/controllers/cellar/import-preview.controller";
 import {
   confirmImport,
   listImports,
   undoImport,
-} from "@/controllers/imports.controller";
+} from "@/controllers/cellar/imports.controller";
 import { answers, sends, sendsForm } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

@@ -8,8 +8,12 @@ import { idParamsSchema } from "@copita/validators/fields";
 import { listOf } from "@copita/validators/page";
 import { createRoute } from "@hono/zod-openapi";
 import { compress } from "hono/compress";
-import { readItems } from "@/controllers/cellar-items";
-import { addItem, deleteItem, editItem } from "@/controllers/cellar.controller";
+import { readItems } from "@/controllers/cellar/cellar-items";
+import {
+  addItem,
+  deleteItem,
+  editItem,
+} from "@/controllers/cellar/cellar.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { poursRoutes } from "./pours.routes";

@@ -9,7 +9,7 @@ import {
   changePantry,
   listCocktails,
   listPantry,
-} from "@/controllers/cocktails.controller";
+} from "@/controllers/cocktails/cocktails.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

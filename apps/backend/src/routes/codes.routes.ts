@@ -12,8 +12,8 @@ import {
   createCode,
   endCode,
   listCodes,
-} from "@/controllers/code-manager.controller";
-import { listOffers, redeemCode } from "@/controllers/codes.controller";
+} from "@/controllers/codes/code-manager.controller";
+import { listOffers, redeemCode } from "@/controllers/codes/codes.controller";
 import { answers, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

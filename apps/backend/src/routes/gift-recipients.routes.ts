@@ -17,12 +17,12 @@ import {
   readPick,
   scoreCellar,
   searchPicks,
-} from "@/controllers/gift-picks.controller";
+} from "@/controllers/gifts/gift-picks.controller";
 import {
   describeRecipient,
   type Parties,
   searchRecipients,
-} from "@/controllers/gift-recipients.controller";
+} from "@/controllers/gifts/gift-recipients.controller";
 import type { RequestContext } from "@/middleware/context";
 import { answers } from "@/openapi/describe";
 import type { Services } from "@/services";

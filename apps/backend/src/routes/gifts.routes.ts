@@ -8,13 +8,13 @@ import {
 } from "@copita/validators/gift";
 import { listOf, pageOf } from "@copita/validators/page";
 import { createRoute } from "@hono/zod-openapi";
-import { settleGift } from "@/controllers/gift-answers.controller";
+import { settleGift } from "@/controllers/gifts/gift-answers.controller";
 import {
   countWaitingGifts,
   listGifts,
   listReceivedGifts,
-} from "@/controllers/gift-lists.controller";
-import { sendGift } from "@/controllers/gift-sending.controller";
+} from "@/controllers/gifts/gift-lists.controller";
+import { sendGift } from "@/controllers/gifts/gift-sending.controller";
 import { answers, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

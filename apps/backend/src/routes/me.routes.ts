@@ -1,7 +1,7 @@
 import { userChangesSchema, userSchema } from "@copita/validators/user";
 import { createRoute } from "@hono/zod-openapi";
-import { endSession } from "@/controllers/sessions.controller";
-import { changeUser, readUser } from "@/controllers/users.controller";
+import { endSession } from "@/controllers/accounts/sessions.controller";
+import { changeUser, readUser } from "@/controllers/accounts/users.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

@@ -1,6 +1,6 @@
 import { uploadedPhotoSchema } from "@copita/validators/photo";
 import { createRoute, z } from "@hono/zod-openapi";
-import { readPhoto, savePhoto } from "@/controllers/photos.controller";
+import { readPhoto, savePhoto } from "@/controllers/photos/photos.controller";
 import { answers, refusals, sendsForm } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

@@ -1,7 +1,7 @@
 import { nearbyQuerySchema, nearbySchema } from "@copita/validators/nearby";
 import { createRoute } from "@hono/zod-openapi";
-import { createNearbyFinder } from "@/controllers/nearby.controller";
-import { erasePositions } from "@/controllers/sightings.controller";
+import { createNearbyFinder } from "@/controllers/nearby/nearby.controller";
+import { erasePositions } from "@/controllers/nearby/sightings.controller";
 import { answers, answersNothing } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

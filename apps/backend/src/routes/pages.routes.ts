@@ -2,8 +2,8 @@ import { accountDeletionSchema } from "@copita/validators/account";
 import { codeRequestSchema, signInCodeSchema } from "@copita/validators/auth";
 import type { Context } from "hono";
 import { z } from "zod";
-import { deleteAccountWithCode } from "@/controllers/deletion.controller";
-import { sendSignInCode } from "@/controllers/sign-in-codes.controller";
+import { deleteAccountWithCode } from "@/controllers/accounts/deletion.controller";
+import { sendSignInCode } from "@/controllers/accounts/sign-in-codes.controller";
 import { Refusal } from "@/errors";
 import { contactPage } from "@/pages/contact";
 import {

@@ -4,7 +4,7 @@ import {
   pourParamsSchema,
 } from "@copita/validators/cellar";
 import { createRoute } from "@hono/zod-openapi";
-import { logPour, undoPour } from "@/controllers/pours.controller";
+import { logPour, undoPour } from "@/controllers/cellar/pours.controller";
 import { answers, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

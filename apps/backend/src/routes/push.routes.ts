@@ -1,5 +1,5 @@
 import { upgradeWebSocket } from "@hono/node-server";
-import { type Relay, relayPushes } from "@/controllers/push.controller";
+import { type Relay, relayPushes } from "@/controllers/gifts/push.controller";
 import { sessionTokenOf } from "@/middleware/session-token";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

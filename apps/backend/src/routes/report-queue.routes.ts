@@ -10,11 +10,11 @@ import { createRoute } from "@hono/zod-openapi";
 import {
   listReportedCases,
   listSuspended,
-} from "@/controllers/report-queue.controller";
+} from "@/controllers/moderation/report-queue.controller";
 import {
   ruleOnMember,
   ruleOnReview,
-} from "@/controllers/report-rulings.controller";
+} from "@/controllers/moderation/report-rulings.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

@@ -1,8 +1,8 @@
 import { listOf, pageOf, pageQuerySchema } from "@copita/validators/page";
 import { badgeProgressSchema, lxrEventSchema } from "@copita/validators/reward";
 import { createRoute } from "@hono/zod-openapi";
-import { listBadgeProgress } from "@/controllers/badges.controller";
-import { listLxrEvents } from "@/controllers/lxr.controller";
+import { listBadgeProgress } from "@/controllers/rewards/badges.controller";
+import { listLxrEvents } from "@/controllers/rewards/lxr.controller";
 import { answers } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

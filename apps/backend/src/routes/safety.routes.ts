@@ -8,7 +8,7 @@ import {
   listBlocked,
   reportMember,
   unblockMember,
-} from "@/controllers/safety.controller";
+} from "@/controllers/members/safety.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

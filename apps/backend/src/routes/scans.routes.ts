@@ -11,8 +11,11 @@ import { createRoute } from "@hono/zod-openapi";
 import {
   chooseScannedSpirit,
   listRecentScans,
-} from "@/controllers/scan-events.controller";
-import { scanBarcode, scanLabel } from "@/controllers/scans.controller";
+} from "@/controllers/scanning/scan-events.controller";
+import {
+  scanBarcode,
+  scanLabel,
+} from "@/controllers/scanning/scans.controller";
 import { answers, answersNothing, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

@@ -14,7 +14,7 @@ import {
   listOwnSuggestions,
   suggestBarcode,
   suggestSpirit,
-} from "@/controllers/suggestions.controller";
+} from "@/controllers/scanning/suggestions.controller";
 import { answers, sends } from "@/openapi/describe";
 import type { Services } from "@/services";
 import { createRouter, type Router } from "./router";

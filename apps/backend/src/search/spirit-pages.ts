@@ -12,7 +12,7 @@ import {
 } from "kysely";
 import { z } from "zod";
 import { readCursor, toPage } from "@/controllers/paging";
-import { SPIRIT_SUMMARY_COLUMNS } from "@/controllers/spirits.controller";
+import { SPIRIT_SUMMARY_COLUMNS } from "@/controllers/catalog/spirits.controller";
 import { PLAN_EACH_TIME } from "@/schema/prepared-statements";
 import type { Db, Tables } from "@/schema/tables";
 import type { Readings } from "./readings";

@@ -1,5 +1,5 @@
 import { describe, expect } from "vitest";
-import { cancelPendingGifts } from "@/controllers/gift-cancelling";
+import { cancelPendingGifts } from "@/controllers/gifts/gift-cancelling";
 import { addCellarItem } from "../fixtures/cellar";
 import { addGift } from "../fixtures/gifts";
 import { atOnce, type Client } from "../support/client";

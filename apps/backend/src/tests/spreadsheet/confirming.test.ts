@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { mergeSpirits } from "@/controllers/merging.controller";
+import { mergeSpirits } from "@/controllers/moderation/merging.controller";
 import { addSpirit } from "../fixtures/spirits";
 import { atOnce } from "../support/client";
 import { test } from "../support/test";

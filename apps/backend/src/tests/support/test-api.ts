@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pino } from "pino";
 import { buildApi } from "@/app";
-import type { NewUser } from "@/controllers/users.controller";
+import type { NewUser } from "@/controllers/accounts/users.controller";
 import { openDiskMediaStore } from "@/gateways/media-store";
 import { listen } from "@/http-server";
 import { createCatalogMatcher } from "@/recognition/catalog-matcher";
