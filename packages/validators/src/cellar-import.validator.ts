@@ -91,7 +91,7 @@ const faultyRowSchema = z.object({
 });
 export type FaultyRow = z.infer<typeof faultyRowSchema>;
 
-export const importPreviewSchema = z.object({
+export const spreadsheetPreviewSchema = z.object({
   rows: z.array(z.union([soundRowSchema, faultyRowSchema])),
   columns: z.array(
     z.object({
@@ -109,7 +109,7 @@ export const importPreviewSchema = z.object({
     .boolean()
     .describe("The file is not Unicode, and was read as Western European"),
 });
-export type ImportPreview = z.infer<typeof importPreviewSchema>;
+export type SpreadsheetPreview = z.infer<typeof spreadsheetPreviewSchema>;
 
 function hasSoundLevel({ list, state, bottleMl, remainingMl }: Entry): boolean {
   if (state === "sealed") return remainingMl === bottleMl;

@@ -1,6 +1,6 @@
 import {
   cellarImportSchema,
-  importPreviewSchema,
+  spreadsheetPreviewSchema,
   newImportSchema,
   readingOptionsSchema,
   undoneImportSchema,
@@ -9,7 +9,7 @@ import { idParamsSchema } from "@copita/validators/fields";
 import { listOf } from "@copita/validators/page";
 import { createRoute, z } from "@hono/zod-openapi";
 import { compress } from "hono/compress";
-import { previewImport } from "@/controllers/cellar/import-preview.controller";
+import { previewSpreadsheet } from "@/controllers/cellar/import-preview.controller";
 import {
   confirmImport,
   listImports,
@@ -33,7 +33,7 @@ const preview = createRoute({
       }),
     ),
   },
-  responses: answers(importPreviewSchema),
+  responses: answers(spreadsheetPreviewSchema),
 });
 
 const confirm = createRoute({
@@ -65,7 +65,11 @@ export function cellarImportRoutes(services: Services): Router {
 
   router.openapi(preview, async (c) =>
     c.json(
-      await previewImport(services, c.get("caller").id, c.req.valid("form")),
+      await previewSpreadsheet(
+        services,
+        c.get("caller").id,
+        c.req.valid("form"),
+      ),
       200,
     ),
   );

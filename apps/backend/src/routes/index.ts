@@ -1,6 +1,6 @@
 import type { Services } from "@/services";
 import { accountRoutes } from "./account.routes";
-import { authRoutes } from "./auth.routes";
+import { signInRoutes } from "./sign-in.routes";
 import { catalogCareRoutes } from "./catalog-care.routes";
 import { catalogRoutes } from "./catalog.routes";
 import { cellarRoutes } from "./cellar.routes";
@@ -27,7 +27,11 @@ import type { Router } from "./router";
 
 type Routes = (services: Services) => Router;
 
-export const PUBLIC_ROUTERS: Routes[] = [healthRoutes, authRoutes, pagesRoutes];
+export const PUBLIC_ROUTERS: Routes[] = [
+  healthRoutes,
+  signInRoutes,
+  pagesRoutes,
+];
 
 export const MEMBER_ROUTERS: Routes[] = [
   meRoutes,

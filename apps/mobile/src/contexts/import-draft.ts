@@ -1,5 +1,5 @@
 import type {
-  ImportPreview,
+  SpreadsheetPreview,
   ReadingOptions,
 } from "@copita/validators/cellar-import";
 import { createContext, use } from "react";
@@ -10,7 +10,7 @@ import type { RowChoices } from "@/lib/spreadsheet/rows";
 export interface ImportDraft {
   file: LocalFile;
   options: ReadingOptions;
-  preview: ImportPreview;
+  preview: SpreadsheetPreview;
   choices: RowChoices;
 }
 

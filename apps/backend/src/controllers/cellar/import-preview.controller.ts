@@ -1,7 +1,7 @@
 import { sureCandidate } from "@copita/common/candidates";
 import { defaultBottleMl } from "@copita/common/volume";
 import type {
-  ImportPreview,
+  SpreadsheetPreview,
   ReadingOptions,
 } from "@copita/validators/cellar-import";
 import { mapInTurns } from "@/recognition/matching/map-in-turns";
@@ -22,11 +22,11 @@ const PREVIEWS_PER_MEMBER: RateLimit = {
 };
 
 /** Reads a file and matches its rows. Nothing is saved. */
-export async function previewImport(
+export async function previewSpreadsheet(
   services: Services,
   userId: string,
   { file, ...options }: ReadingOptions & { file: File },
-): Promise<ImportPreview> {
+): Promise<SpreadsheetPreview> {
   await countTry(services, PREVIEWS_PER_MEMBER, userId);
   const spreadsheet = await openSpreadsheet(file, options);
 
@@ -48,7 +48,7 @@ async function previewRows(
   services: Services,
   userId: string,
   { rows, columns, habits }: Spreadsheet,
-): Promise<ImportPreview["rows"]> {
+): Promise<SpreadsheetPreview["rows"]> {
   const { country } = await readUser(services.db, userId);
   const namedRows = await mapInTurns(rows, (row) => ({
     ...row,

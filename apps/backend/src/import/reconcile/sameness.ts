@@ -8,7 +8,7 @@ const ROUNDING_ABV = 0.55;
 /** Tanqueray is 47.3% in one market and 40% in another. */
 const BETWEEN_MARKETS_ABV = 7.5;
 /** An earlier year in a name is a founding date. */
-const EARLIEST_VINTAGE = 1950;
+const OLDEST_LABEL_YEAR = 1950;
 const COMMON_STRENGTHS = [
   15, 17, 20, 21, 25, 30, 35, 37.5, 38, 40, 42, 43, 45, 46, 50,
 ];
@@ -146,7 +146,7 @@ function isVintage({ names, kind, spiritId }: Bottling): boolean {
     kind.type === "whisky" &&
     names
       .flat()
-      .some((word) => isYear(word) && Number(word) >= EARLIEST_VINTAGE)
+      .some((word) => isYear(word) && Number(word) >= OLDEST_LABEL_YEAR)
   );
 }
 

@@ -1,7 +1,7 @@
 import { withRole } from "@copita/common/spreadsheet/roles";
 import {
   COLUMN_ROLES,
-  type ImportPreview,
+  type SpreadsheetPreview,
 } from "@copita/validators/cellar-import";
 import { Redirect } from "expo-router";
 import { type ReactElement, useState } from "react";
@@ -22,7 +22,7 @@ const ROLE_CHOICES = COLUMN_ROLES.map((value) => ({
   label: ROLE_LABELS[value],
 }));
 
-type Column = ImportPreview["columns"][number] & { place: number };
+type Column = SpreadsheetPreview["columns"][number] & { place: number };
 
 export function ColumnsScreen(): ReactElement {
   const { colors } = useTheme();

@@ -1,5 +1,5 @@
 import { countOf } from "@copita/common/wording";
-import type { ImportPreview } from "@copita/validators/cellar-import";
+import type { SpreadsheetPreview } from "@copita/validators/cellar-import";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { CardFrame } from "@/components/Card";
@@ -61,7 +61,7 @@ export function FileSettings({
   );
 }
 
-function describeColumns(columns: ImportPreview["columns"]): string {
+function describeColumns(columns: SpreadsheetPreview["columns"]): string {
   const ignored = columns
     .filter(({ role, example }) => role === "ignored" && example !== "")
     .map(({ heading }) => heading);

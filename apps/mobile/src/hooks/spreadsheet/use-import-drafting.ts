@@ -1,11 +1,11 @@
 import { useState } from "react";
 import type { ImportDraft, ImportDrafting } from "@/contexts/import-draft";
-import { usePreviewImportMutation } from "@/lib/api/cellar-imports";
+import { usePreviewSpreadsheetMutation } from "@/lib/api/cellar-imports";
 
 /** The state that the import's screens share. */
 export function useImportDrafting(): ImportDrafting {
   const [draft, setDraft] = useState<ImportDraft | null>(null);
-  const [readFile, { isLoading }] = usePreviewImportMutation();
+  const [readFile, { isLoading }] = usePreviewSpreadsheetMutation();
 
   return {
     draft,

@@ -1,6 +1,6 @@
 import type {
   CellarImport,
-  ImportPreview,
+  SpreadsheetPreview,
   NewImport,
   ReadingOptions,
   UndoneImport,
@@ -13,14 +13,14 @@ import { baseApi } from "./base";
 const CONFIRM_TIMEOUT_MS = 60_000;
 
 export const {
-  usePreviewImportMutation,
+  usePreviewSpreadsheetMutation,
   useConfirmImportMutation,
   useRecentImportsQuery,
   useUndoImportMutation,
 } = baseApi.enhanceEndpoints({ addTagTypes: ["Imports"] }).injectEndpoints({
   endpoints: (build) => ({
-    previewImport: build.mutation<
-      ImportPreview,
+    previewSpreadsheet: build.mutation<
+      SpreadsheetPreview,
       ReadingOptions & { file: LocalFile }
     >({
       query: ({ file, roles, ...options }) => ({

@@ -39,7 +39,7 @@ const verifyCode = createRoute({
   responses: answers(signInSchema),
 });
 
-export function authRoutes(services: Services): Router {
+export function signInRoutes(services: Services): Router {
   const router = createRouter();
 
   router.openapi(drinkingAges, async (c) =>
