@@ -83,7 +83,8 @@ test("going back from a scanned page resumes scanning", async () => {
   await tap("Back");
   await showBarcode(app);
 
-  await waitFor(async () => expect(await lxr()).toBe(10));
+  await findPageOf(TWELVE);
+  expect(await lxr()).toBe(10);
 });
 
 test("a candidate picked from the sheet opens its page", async () => {

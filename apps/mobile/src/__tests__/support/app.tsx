@@ -6,6 +6,7 @@ import {
   screen,
 } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
+import { routingQueue } from "expo-router/build/global-state/routingQueue";
 import { Provider } from "react-redux";
 import { DeviceContext } from "@/contexts/device";
 import { createPhone } from "./phone";
@@ -17,6 +18,8 @@ export async function openApp(
   { member = undefined, path = "/", phone = createPhone(server) } = {},
 ) {
   const store = await phone.start(member);
+  // The router is global, so a move that the last test's app had no time to make would be made in this one.
+  routingQueue.queue = [];
   await renderAsync(
     <DeviceContext value={phone.device}>
       <Provider store={store}>
